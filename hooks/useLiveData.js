@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { cacheDocument, cacheQueryResults, useCacheStore } from "../stores/cacheStore.js";
+import { useSubscription } from "./useSubscription.js";
+
+/** Returns the cached documents of a table that `predicate` accepts. */
+export function useCachedMatches(tableName, predicate) {
+  return useCacheStore(
+    useShallow((state) =>
+      Object.values(state[tableName]).filter((document) => document && predicate(document)),
+    ),
+  );
+}
+
+/** Returns the resource of a cached document, kept current while the screen is focused. */
+export function useLiveDocument(tableName, subscribe, id) {
+  const onData = useCallback((document) => cacheDocument(tableName, id, document), [tableName, id]);
+  const { error, retry } = useSubscription({
+    subscribe,
+    key: id,
+    onData,
+    isEnabled: useIsFocused(),
+  });
+  return { data: useCacheStore((state) => state[tableName][id]), error, retry };
+}
+
+/**
+ * Returns the resource of a query, kept current while the screen is focused.
+ * `matchesKey(document, key)` is the query's filter, which selects its results from the cache.
+ */
+export function useLiveQuery({ tableName, subscribe, key, matchesKey }) {
+  const onData = useCallback(
+    (documents) => cacheQueryResults(tableName, documents, (document) => matchesKey(document, key)),
+    [tableName, key, matchesKey],
+  );
+  const { hasLoaded, error, retry } = useSubscription({
+    subscribe,
+    key,
+    onData,
+    isEnabled: useIsFocused(),
+  });
+  const documents = useCachedMatches(tableName, (document) => key && matchesKey(document, key));
+  return {
+    data: hasLoaded || documents.length > 0 ? documents : undefined,
+    hasLoaded,
+    error,
+    retry,
+  };
+}

@@ -1,0 +1,48 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback } from "react";
+import { cacheDocument, getCachedDocument, useCacheStore } from "../stores/cacheStore.js";
+import { useIsOnline } from "../stores/sessionStore.js";
+import { appendPage, replaceFirstPage } from "../utils/pages.js";
+import { useAction } from "./useAction.js";
+import { useSubscription } from "./useSubscription.js";
+
+/**
+ * Returns the resource of a list whose first page is live, with `loadMore` for later pages.
+ *
+ * @param {string} listId The list's key in the cache.
+ * @param {object | null} pageSource From `createPageSource`. It must keep its identity.
+ */
+export function usePagedList(listId, pageSource) {
+  const isOnline = useIsOnline();
+  const list = useCacheStore((state) => state.pagedLists[listId]);
+  const onData = useCallback(
+    (page) => updateList(listId, (cachedList) => replaceFirstPage(cachedList, page)),
+    [listId],
+  );
+  const { hasLoaded, error, retry } = useSubscription({
+    subscribe: subscribeToFirstPage,
+    key: pageSource,
+    onData,
+    isEnabled: useIsFocused(),
+  });
+
+  const nextPage = useAction(async () => {
+    const lastItem = list.items.at(-1);
+    const page = await pageSource.fetchPageAfter(lastItem);
+    updateList(listId, (cachedList) => cachedList && appendPage(cachedList, lastItem, page));
+  });
+
+  function loadMore() {
+    if (isOnline && hasLoaded && list?.hasMore) nextPage.run();
+  }
+
+  return { data: list?.items, error, retry, loadMore, isLoadingMore: nextPage.isPending };
+}
+
+function subscribeToFirstPage(pageSource, observer) {
+  return pageSource.subscribeToFirstPage(observer);
+}
+
+function updateList(listId, getNextList) {
+  cacheDocument("pagedLists", listId, getNextList(getCachedDocument("pagedLists", listId)));
+}

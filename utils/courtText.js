@@ -1,0 +1,34 @@
+import { formatCount, getSearchKey } from "../functions/domain/text.js";
+
+const METERS_PER_MILE = 1609.344;
+
+export const SURFACE_LABELS = {
+  asphalt: "Asphalt",
+  concrete: "Concrete",
+  synthetic: "Synthetic",
+  wood: "Wood",
+};
+
+/** Returns the court's known facts, such as ["4 hoops", "Synthetic", "Lights"]. */
+export function listCourtFacts({ hoops, surface, hasLights }) {
+  return [
+    hoops && formatCount(hoops, "hoop"),
+    SURFACE_LABELS[surface],
+    hasLights && "Lights",
+  ].filter(Boolean);
+}
+
+export function formatDistance(meters, usesMiles) {
+  if (!usesMiles && meters < 995) return `${Math.round(meters / 10) * 10} m`;
+  const distance = meters / (usesMiles ? METERS_PER_MILE : 1000);
+  return `${distance.toFixed(distance < 10 ? 1 : 0)} ${usesMiles ? "mi" : "km"}`;
+}
+
+/** Returns the courts whose name or address contains every word of `text`. */
+export function filterCourtsByText(courts, text) {
+  const words = getSearchKey(text).split(" ");
+  return courts.filter(({ name, address }) => {
+    const courtKey = getSearchKey(`${name} ${address ?? ""}`);
+    return words.every((word) => courtKey.includes(word));
+  });
+}

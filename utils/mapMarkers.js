@@ -1,0 +1,34 @@
+import Supercluster from "supercluster";
+import { getDayOffset } from "../functions/domain/localTime.js";
+
+// Pins closer than about a tenth of the map's width merge.
+const CLUSTER_OPTIONS = { extent: 360, radius: 36, maxZoom: 16 };
+const WORLD_BOX = [-180, -90, 180, 90];
+
+export function isGameToday(game, currentTimeMs) {
+  // A game that began before midnight and is still running counts as today's.
+  return getDayOffset(game.startAtMs, currentTimeMs, game.timeZone) <= 0;
+}
+
+/** Returns a pin's badge: today's count if there are games today, otherwise the later games'. */
+export function getGameBadge(games, currentTimeMs) {
+  const todayCount = games.filter((game) => isGameToday(game, currentTimeMs)).length;
+  return { isToday: todayCount > 0, gameCount: todayCount || games.length };
+}
+
+/** Groups the courts that would overlap on a map `lngSpan` degrees wide. */
+export function clusterCourts(courts, lngSpan) {
+  const index = new Supercluster(CLUSTER_OPTIONS).load(
+    courts.map((court) => ({
+      type: "Feature",
+      geometry: { type: "Point", coordinates: [court.lng, court.lat] },
+      properties: { court },
+    })),
+  );
+  const zoom = Math.round(Math.log2(360 / lngSpan));
+  return index.getClusters(WORLD_BOX, zoom).map((feature) => {
+    const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
+    const [lng, lat] = feature.geometry.coordinates;
+    return { lat, lng, courts: leaves.map((leaf) => leaf.properties.court) };
+  });
+}
