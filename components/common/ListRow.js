@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { layout } from "../../styles/layout.js";
+import { MIN_TOUCH_SIZE } from "../../styles/theme.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
+import Touchable from "./Touchable.js";
+
+/** A title and subtitle between `leading` and `trailing`. A tappable row ends in a chevron by default. */
+export default function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  isDestructive = false,
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? Touchable : View;
+  const chevron = containerProps.onPress && <Icon name="chevron-forward" size={18} color="muted" />;
+  return (
+    <Container style={[layout.row, styles.row, style]} {...containerProps}>
+      {icon ? (
+        <Icon name={icon} size={22} color={isDestructive ? "dangerText" : "link"} />
+      ) : (
+        leading
+      )}
+      <View style={layout.fill}>
+        <AppText
+          variant="subheading"
+          color={isDestructive ? "dangerText" : "title"}
+          numberOfLines={2}
+        >
+          {title}
+        </AppText>
+        {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,31 @@
+import IconButton from "./IconButton.js";
+import ListCard from "./ListCard.js";
+import ListRow from "./ListRow.js";
+
+export default function Stepper({ title, subtitle, pluralNoun, value, min, max, onChange }) {
+  return (
+    <ListCard>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        aria-live="polite"
+        trailing={
+          <>
+            <IconButton
+              icon="remove"
+              label={`Fewer ${pluralNoun}`}
+              isDisabled={value <= min}
+              onPress={() => onChange(value - 1)}
+            />
+            <IconButton
+              icon="add"
+              label={`More ${pluralNoun}`}
+              isDisabled={value >= max}
+              onPress={() => onChange(value + 1)}
+            />
+          </>
+        }
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useDistanceText } from "../../hooks/useCourts.js";
+import { useExternalLinks } from "../../hooks/useExternalLinks.js";
+import { useUserId } from "../../stores/sessionStore.js";
+import { layout } from "../../styles/layout.js";
+import { radii, spacing } from "../../styles/theme.js";
+import { listCourtFacts } from "../../utils/courtText.js";
+import { OPENSTREETMAP_CREDIT } from "../../utils/dataCredits.js";
+import { joinDetails } from "../../utils/labels.js";
+import AppText from "../common/AppText.js";
+import Button from "../common/Button.js";
+import MenuButton from "../common/MenuButton.js";
+import { TopInset } from "../common/Screen.js";
+import ScreenHeader from "../common/ScreenHeader.js";
+import SectionHeader from "../common/SectionHeader.js";
+import Tag from "../common/Tag.js";
+import Touchable from "../common/Touchable.js";
+import CourtBackground from "./CourtBackground.js";
+
+const ACTION_PROPS = { variant: "secondary", isCompact: true, style: layout.fill };
+
+export default function CourtHeader({ court }) {
+  const navigation = useNavigation();
+  const { openDirections, openUrl } = useExternalLinks();
+  const location = joinDetails(court.address, useDistanceText(court));
+  const isCreator = court.createdBy === useUserId();
+  const handleAddCourt = () => navigation.navigate("CourtForm");
+  const handleEdit = () => navigation.navigate("CourtForm", { courtId: court.id });
+  const handleReport = () =>
+    navigation.navigate("Report", { targetType: "court", targetId: court.id });
+
+  return (
+    <>
+      <View style={styles.cover}>
+        <CourtBackground court={court} bottomOpacity={0.85} />
+        <TopInset />
+        <ScreenHeader>
+          <MenuButton
+            items={[
+              { icon: "location-outline", title: "Add another court", onPress: handleAddCourt },
+              { icon: "flag-outline", title: "Report court", onPress: handleReport },
+            ]}
+          />
+        </ScreenHeader>
+        <View style={[layout.tightColumn, styles.section]}>
+          <AppText variant="title" role="heading">
+            {court.name}
+          </AppText>
+          {location !== "" && <AppText color="secondary">{location}</AppText>}
+          <View style={layout.wrapRow}>
+            {listCourtFacts(court).map((fact) => (
+              <Tag key={fact} label={fact} color="body" />
+            ))}
+          </View>
+        </View>
+      </View>
+
+      <View style={[layout.column, styles.section]}>
+        <View style={layout.tightRow}>
+          <Button
+            {...ACTION_PROPS}
+            label="Directions"
+            icon="navigate-outline"
+            onPress={() => openDirections(court)}
+          />
+          {isCreator ? (
+            <Button
+              {...ACTION_PROPS}
+              label="Edit court"
+              icon="create-outline"
+              onPress={handleEdit}
+            />
+          ) : (
+            <Button
+              {...ACTION_PROPS}
+              label="Add court"
+              icon="location-outline"
+              onPress={handleAddCourt}
+            />
+          )}
+        </View>
+        {court.source === "openstreetmap" && (
+          <Touchable role="link" hitSlop={13} onPress={() => openUrl(OPENSTREETMAP_CREDIT.url)}>
+            <AppText variant="caption">Court data {OPENSTREETMAP_CREDIT.attribution}</AppText>
+          </Touchable>
+        )}
+        <SectionHeader title="Upcoming games" />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    overflow: "hidden",
+    borderBottomLeftRadius: radii.map,
+    borderBottomRightRadius: radii.map,
+  },
+  section: { padding: spacing.gutter },
+});

@@ -1,0 +1,52 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, G, Path, Rect } from "react-native-svg";
+import { applyOpacity, colors, courtColors, radii } from "../../styles/theme.js";
+import { selectById } from "../../utils/hashing.js";
+
+const ROTATION_ANGLES = [-12, -9, -6, 0, 6, 9, 12];
+
+/** Drawn court lines, coloured by the court's surface and varied by its id. */
+function CourtImage({ court, style }) {
+  const backgroundColor = selectById(courtColors[court.surface ?? "unknown"], court.id);
+  const paintColor = selectById(courtColors.paint, court.id);
+
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor }, style]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="-130 -60 260 120"
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <G
+          fill="none"
+          stroke={applyOpacity(colors.body, 0.7)}
+          strokeWidth={1.2}
+          transform={`rotate(${selectById(ROTATION_ANGLES, court.id)})`}
+        >
+          <Path d="M-130-70h260v140h-260zM0-70v140" />
+          <Circle r={17} fill={paintColor} />
+          {[0, 180].map((angle) => (
+            <G key={angle} transform={`rotate(${angle})`}>
+              <Rect x={-130} y={-23} width={54} height={46} fill={paintColor} />
+              <Path d="M-76-17a17 17 0 0 1 0 34M-130-61h16a61 61 0 0 1 0 122h-16M-119-8v16" />
+              <Circle cx={-114} r={4} />
+            </G>
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+export default memo(CourtImage);
+
+export function CourtThumbnail({ court }) {
+  return <CourtImage court={court} style={styles.thumbnail} />;
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+  thumbnail: { width: 72, height: 48, borderRadius: radii.tile },
+});

@@ -1,0 +1,13 @@
+import { useCachedPlayer } from "../../hooks/usePlayers.js";
+import { layout } from "../../styles/layout.js";
+import AppText from "../common/AppText.js";
+import Card from "../common/Card.js";
+
+export default function NoteCard({ game }) {
+  return (
+    <Card style={layout.tightColumn}>
+      <AppText variant="caption">Note from {useCachedPlayer(game.organiserId).displayName}</AppText>
+      <AppText selectable>{game.note}</AppText>
+    </Card>
+  );
+}

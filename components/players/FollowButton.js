@@ -1,0 +1,18 @@
+import { useFollow } from "../../hooks/useFollows.js";
+import Button from "../common/Button.js";
+
+export default function FollowButton({ player, isCompact }) {
+  const { isFollowing, toggle } = useFollow(player.id);
+  const label = isFollowing ? "Unfollow" : "Follow";
+  return (
+    <Button
+      label={label}
+      aria-label={`${label} ${player.displayName}`}
+      variant={isFollowing ? "secondary" : "primary"}
+      isCompact={isCompact}
+      requiresNetwork
+      isPending={toggle.isPending}
+      onPress={toggle.run}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import Button from "../components/common/Button.js";
+import EmptyState from "../components/common/EmptyState.js";
+import ResourceList from "../components/common/ResourceList.js";
+import Screen from "../components/common/Screen.js";
+import { TabHeader } from "../components/common/ScreenHeader.js";
+import AlertCard from "../components/players/AlertCard.js";
+import { useNotificationList } from "../hooks/useNotifications.js";
+
+export default function AlertsScreen({ navigation }) {
+  const { list, isNew } = useNotificationList();
+  return (
+    <Screen>
+      <TabHeader overline="Your games and followers" title="Alerts" />
+      <ResourceList
+        resource={list}
+        renderItem={(notification) => (
+          <AlertCard notification={notification} isNew={isNew(notification)} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="notifications-outline"
+            title="No alerts yet"
+            message="Join a game and we'll tell you about changes, open spots and when it starts."
+          >
+            <Button
+              label="Find a game"
+              icon="map"
+              isCompact
+              onPress={() => navigation.navigate("Map")}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

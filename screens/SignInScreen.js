@@ -1,0 +1,101 @@
+import { StyleSheet, View } from "react-native";
+import AppText from "../components/common/AppText.js";
+import Button from "../components/common/Button.js";
+import Logo from "../components/common/Logo.js";
+import { TopInset } from "../components/common/Screen.js";
+import ScrollContent from "../components/common/ScrollContent.js";
+import CourtBackground from "../components/courts/CourtBackground.js";
+import GamePreviewCard from "../components/games/GamePreviewCard.js";
+import { useProviderSignIn } from "../hooks/useAccountActions.js";
+import { useExternalLinks } from "../hooks/useExternalLinks.js";
+import { useSessionStore } from "../stores/sessionStore.js";
+import { layout } from "../styles/layout.js";
+import { colors, spacing } from "../styles/theme.js";
+
+const COVER_COURT = { id: "cover", surface: "synthetic" };
+
+export default function SignInScreen({ navigation }) {
+  const { google, apple } = useProviderSignIn();
+  const { openWebPage } = useExternalLinks();
+  const shareCode = useSessionStore((state) => state.pendingShareCode);
+
+  return (
+    <View style={styles.screen}>
+      <ScrollContent header={<Cover />} style={styles.content}>
+        {shareCode ? (
+          <GamePreviewCard shareCode={shareCode} />
+        ) : (
+          <View style={[layout.tightColumn, styles.introduction]}>
+            <AppText variant="display" role="heading">
+              {"Know who's playing before you go."}
+            </AppText>
+            <AppText color="secondary">
+              Find pickup games near you, get fair teams and earn your rank.
+            </AppText>
+          </View>
+        )}
+        <Button
+          label="Continue with Apple"
+          icon="logo-apple"
+          variant="light"
+          requiresNetwork
+          isPending={apple.isPending}
+          isDisabled={google.isPending}
+          onPress={apple.run}
+        />
+        <Button
+          label="Continue with Google"
+          icon="logo-google"
+          variant="light"
+          requiresNetwork
+          isPending={google.isPending}
+          isDisabled={apple.isPending}
+          onPress={google.run}
+        />
+        <Button
+          label="Continue with e-mail"
+          icon="mail"
+          onPress={() => navigation.navigate("EmailSignIn")}
+        />
+        <View style={layout.center}>
+          <AppText variant="caption">By continuing you accept our</AppText>
+          <View style={[layout.wrapRow, layout.center]}>
+            <Button
+              role="link"
+              label="Terms"
+              variant="link"
+              onPress={() => openWebPage("/terms")}
+            />
+            <Button
+              role="link"
+              label="Privacy Policy"
+              variant="link"
+              onPress={() => openWebPage("/privacy")}
+            />
+          </View>
+        </View>
+      </ScrollContent>
+    </View>
+  );
+}
+
+function Cover() {
+  return (
+    <View style={styles.cover}>
+      <CourtBackground court={COVER_COURT} bottomOpacity={1} />
+      <TopInset />
+      <View style={[layout.tightRow, styles.brand]}>
+        <Logo size={56} />
+        <AppText variant="title">Rimside</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  cover: { flexGrow: 1, justifyContent: "space-between" },
+  brand: { paddingHorizontal: 20, paddingVertical: spacing.gap },
+  content: { flexGrow: 0, paddingHorizontal: 20 },
+  introduction: { marginBottom: spacing.gutter },
+});
