@@ -1,0 +1,87 @@
+import { openScene } from "./scene.js";
+
+export async function captureGameScreens(browser) {
+  const { captureScreen, tapControl, openTab, goBack, scrollToText, closeScene } = await openScene(
+    browser,
+    { displayName: "Ana" },
+  );
+  await openTab("Games");
+  await captureScreen("games", "Give respect");
+  await tapControl(/Harbour Courts 5v5/);
+  await captureScreen("game-waitlisted", "Waitlist");
+  await goBack();
+  await tapControl(/Union Hall Gym/);
+  await captureScreen("game-20-players", "Players 20/20");
+  await goBack();
+  await scrollToText("No result");
+  await captureScreen("games-history");
+  await tapControl(/^The Cage/);
+  await captureScreen("game-cancelled", "This game was cancelled.");
+  await closeScene();
+
+  const traveller = await openScene(browser, {
+    displayName: "Marco",
+    locale: "en-US",
+    timezoneId: "America/New_York",
+  });
+  await traveller.tapControl(/^Pin: Mill Street/);
+  await traveller.captureScreen("game-card-other-time-zone", "4v4 with Dee");
+  await traveller.tapControl(/4v4 with Dee/);
+  await traveller.captureScreen("game-open", "Note from Dee");
+  await traveller.closeScene();
+}
+
+export async function captureGameDayScreens(browser) {
+  await captureTeamForming(browser);
+
+  const marco = await openScene(browser, { displayName: "Marco" });
+  await marco.openTab("Games");
+  await marco.tapControl(/Harbour Courts 3v3/);
+  await marco.captureScreen("day-game-teams-set", "Team A");
+  await marco.tapControl("Record result");
+  await marco.tapControl(/^Team A/, "radio");
+  await marco.captureScreen("day-result");
+  await marco.tapControl("Save result");
+  await marco.captureScreen("day-result-confirmation", "Olga didn't show up");
+  await marco.tapControl("Confirm");
+  await marco.captureScreen("day-game-finished", "Your rating");
+  await marco.closeScene();
+
+  const bo = await openScene(browser, { displayName: "Bo" });
+  await bo.captureScreen("day-rank-up", "You ranked up");
+  await bo.closeScene();
+}
+
+async function captureTeamForming(browser) {
+  const { captureScreen, tapControl, fillField, waitForText, openTab, goBack, closeScene } =
+    await openScene(browser, { displayName: "Ana" });
+  await openTab("Games");
+  await tapControl(/Riverside Park 3v3/);
+  await captureScreen("day-game-organiser", "Note from Ana");
+  await tapControl("More options");
+  await tapControl("Hand over to a player");
+  await captureScreen("day-hand-over");
+  await goBack();
+
+  await tapControl("Form teams");
+  await captureScreen("day-attendance");
+  await tapControl("Add a guest");
+  await fillField("Guest's name", "Luis");
+  await captureScreen("day-guest");
+  await tapControl("Add guest");
+  await tapControl("Balance");
+  await captureScreen("day-teams", "Team C");
+  await tapControl("Lock teams");
+  await captureScreen("day-teams-locked", "Teams locked");
+  await goBack();
+  await goBack();
+
+  await tapControl(/^Give respect/);
+  await tapControl(/^Marco,/, "checkbox");
+  await tapControl("Teamwork", "radio");
+  await captureScreen("day-respect");
+  await tapControl(/^Bo,/, "checkbox");
+  await tapControl("Give respect");
+  await waitForText("Team A won");
+  await closeScene();
+}
