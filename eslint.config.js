@@ -65,5 +65,14 @@ export default defineConfig([
     files: [...UI_FILES, "services/**", ...DOMAIN_FILES],
     rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
   },
-  { files: ["tests/**", "benchmarks/**/*.bench.js"], ...jest.configs["flat/recommended"] },
+  {
+    files: ["tests/**", "benchmarks/**"],
+    extends: [jest.configs["flat/recommended"]],
+    rules: {
+      "jest/expect-expect": [
+        "error",
+        { assertFunctionNames: ["expect*", "assertFails", "assertSucceeds"] },
+      ],
+    },
+  },
 ]);

@@ -1,0 +1,82 @@
+import { Agent } from "node:http";
+import { configure } from "@testing-library/react-native";
+import NodeXMLHttpRequest from "xhr2";
+import { LOOPBACK_HOST } from "../../dev/localProject.js";
+import "./nativeModules.js";
+import { unmountScreens } from "./unmountScreens.js";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList's own jestSetup mocks an export that the package lacks, so only its layout is mocked.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+jest.mock("expo-crypto", () => {
+  const { createHash, getRandomValues, randomUUID } = require("node:crypto");
+  return {
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    CryptoEncoding: { BASE64: "base64" },
+    digestStringAsync: async (algorithm, text, options) =>
+      createHash(algorithm)
+        .update(text)
+        .digest(options?.encoding ?? "hex"),
+    getRandomValues,
+    randomUUID: () => randomUUID(),
+  };
+});
+
+const requests = [];
+
+/** After a failed request Firestore probes a Google URL, so other hosts get a closed local port. */
+class LoopbackXMLHttpRequest extends NodeXMLHttpRequest {
+  open(method, url, ...options) {
+    requests.push(this);
+    return super.open(
+      method,
+      new URL(url).hostname === LOOPBACK_HOST ? url : `http://${LOOPBACK_HOST}:1`,
+      ...options,
+    );
+  }
+
+  // xhr2 warns about the empty body that Firestore sends with a GET.
+  send(body) {
+    return super.send(body || null);
+  }
+}
+// The Firestore emulator closes each connection, which Node's default agent would try to reuse.
+LoopbackXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+globalThis.XMLHttpRequest = LoopbackXMLHttpRequest;
+
+configure({ asyncUtilTimeout: 45_000 });
+
+let consoleSpies;
+
+beforeEach(() => {
+  // Updates come from a real server at any moment, so they cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  consoleSpies = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
+});
+
+afterEach(async () => {
+  await unmountScreens();
+  const calls = consoleSpies.flatMap((spy) => spy.mock.calls);
+  consoleSpies.forEach((spy) => spy.mockRestore());
+  jest.clearAllMocks();
+  if (calls.length > 0) throw new Error(`the test logged an error or a warning: ${calls[0]}`);
+});
+
+// Firestore's listen requests stay open after its client is deleted.
+afterAll(() => requests.forEach((request) => request.abort()));
