@@ -19,9 +19,15 @@ export function createAdapters() {
   const access = new URLSearchParams(window.location.search).get("location") ?? "granted";
   return {
     ...standIns,
-    device: { ...device, platform: "ios", interceptBackButton: () => () => {} },
+    device: { ...device, platform: "ios", getLocale, interceptBackButton: () => () => {} },
     links,
     location: createFakeLocation({ access, position: DEMO_CENTER }),
     photoPicker,
   };
+}
+
+/** In a browser, expo-localization does not report the 12 or 24 hour setting. */
+function getLocale() {
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
+  return { ...device.getLocale(), uses24HourClock: !hour12 };
 }

@@ -1,4 +1,9 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+// Each new screenshot would start a refresh, whose indicator would show in the next one.
+config.resolver.blockList = [config.resolver.blockList, /screenshots[\\/].*\.png$/].flat();
+
+module.exports = config;

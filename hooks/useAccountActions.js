@@ -54,7 +54,7 @@ export function useDeleteAccountConfirmation() {
       icon: "trash-outline",
       title: "Delete your account?",
       message:
-        'Your name, photo, rank and follows are removed for good. Games you organise are cancelled and you leave the others. Past games show you as "Former player".',
+        'You lose your name, photo, rank and follows for good. Games you organise are cancelled and you leave the others. Past games show you as "Former player".',
       cancelLabel: "Keep it",
       confirmLabel: "Delete",
       isDestructive: true,

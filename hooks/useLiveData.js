@@ -1,7 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { cacheDocument, cacheQueryResults, useCacheStore } from "../stores/cacheStore.js";
+import {
+  cacheDocument,
+  cacheQueryResults,
+  retainDocument,
+  useCacheStore,
+} from "../stores/cacheStore.js";
 import { useSubscription } from "./useSubscription.js";
 
 /** Returns the cached documents of a table that `predicate` accepts. */
@@ -15,6 +20,7 @@ export function useCachedMatches(tableName, predicate) {
 
 /** Returns the resource of a cached document, kept current while the screen is focused. */
 export function useLiveDocument(tableName, subscribe, id) {
+  useFocusEffect(useCallback(() => retainDocument(tableName, id), [tableName, id]));
   const onData = useCallback((document) => cacheDocument(tableName, id, document), [tableName, id]);
   const { error, retry } = useSubscription({
     subscribe,

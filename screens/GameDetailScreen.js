@@ -1,4 +1,3 @@
-import Button from "../components/common/Button.js";
 import IconButton from "../components/common/IconButton.js";
 import PlaceholderScreen from "../components/common/PlaceholderScreen.js";
 import Screen from "../components/common/Screen.js";
@@ -19,7 +18,7 @@ import { useExternalLinks } from "../hooks/useExternalLinks.js";
 import { useLiveGame } from "../hooks/useGames.js";
 import { useUserId } from "../stores/sessionStore.js";
 
-export default function GameDetailScreen({ navigation, route }) {
+export default function GameDetailScreen({ route }) {
   const { gameId } = route.params;
   const userId = useUserId();
   const { currentTimeMs } = useClock();
@@ -47,19 +46,10 @@ export default function GameDetailScreen({ navigation, route }) {
         <GameNotice game={game} />
         {getGameStatus(game, currentTimeMs) === "finished" && <ResultCard game={game} />}
         {game.teams && <LockedTeams game={game} />}
-        {game.teams && canOrganise && (
-          <Button
-            label="Change teams"
-            icon="people-outline"
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.navigate("FormTeams", { gameId })}
-          />
-        )}
+        {canOrganise && <OrganiserButtons game={game} />}
         <RosterCard game={game} isActive={isActive} />
         {isActive && game.waitlistIds.length > 0 && <WaitlistCard game={game} />}
         {game.note && <NoteCard game={game} />}
-        {canOrganise && <OrganiserButtons game={game} />}
       </ScrollContent>
       <GameActionBar game={game} />
     </Screen>

@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import AccountSettings from "../components/account/AccountSettings.js";
+import EditProfileButton from "../components/account/EditProfileButton.js";
 import Banner from "../components/common/Banner.js";
 import BottomBar from "../components/common/BottomBar.js";
 import MenuButton from "../components/common/MenuButton.js";
@@ -46,7 +48,9 @@ function PlayerProfile({ player }) {
 
   return (
     <Screen>
-      <ScreenHeader>{!isSelf && <MenuButton items={menuItems} />}</ScreenHeader>
+      <ScreenHeader>
+        {isSelf ? <EditProfileButton /> : <MenuButton items={menuItems} />}
+      </ScreenHeader>
       <ScrollContent>
         <ProfileSummary player={player} />
         {isBlocked ? (
@@ -61,6 +65,7 @@ function PlayerProfile({ player }) {
             <RecentActivity userId={player.id} />
           </>
         )}
+        {isSelf && <AccountSettings />}
       </ScrollContent>
       {isBlocked && <SubmitBar label="Unblock" variant="secondary" action={unblock} />}
       {!isSelf && !isBlocked && (

@@ -1,5 +1,5 @@
 import AccountSettings from "../components/account/AccountSettings.js";
-import Button from "../components/common/Button.js";
+import EditProfileButton from "../components/account/EditProfileButton.js";
 import Screen from "../components/common/Screen.js";
 import { TabHeader } from "../components/common/ScreenHeader.js";
 import ScrollContent from "../components/common/ScrollContent.js";
@@ -9,18 +9,12 @@ import RecentActivity from "../components/players/RecentActivity.js";
 import RespectCard from "../components/players/RespectCard.js";
 import { useOwnProfile } from "../hooks/usePlayers.js";
 
-export default function ProfileScreen({ navigation }) {
+export default function ProfileScreen() {
   const profile = useOwnProfile();
   return (
     <Screen>
       <TabHeader title="Profile">
-        <Button
-          label="Edit"
-          aria-label="Edit profile"
-          variant="accent"
-          isCompact
-          onPress={() => navigation.navigate("EditProfile")}
-        />
+        <EditProfileButton />
       </TabHeader>
       <ScrollContent>
         <ProfileSummary player={profile} />

@@ -12,11 +12,8 @@ import { useSessionStore } from "../stores/sessionStore.js";
 import { layout } from "../styles/layout.js";
 import { colors, spacing } from "../styles/theme.js";
 
-const COVER_COURT = { id: "cover", surface: "synthetic" };
-
 export default function SignInScreen({ navigation }) {
   const { google, apple } = useProviderSignIn();
-  const { openWebPage } = useExternalLinks();
   const shareCode = useSessionStore((state) => state.pendingShareCode);
 
   return (
@@ -57,32 +54,34 @@ export default function SignInScreen({ navigation }) {
           icon="mail"
           onPress={() => navigation.navigate("EmailSignIn")}
         />
-        <View style={layout.center}>
-          <AppText variant="caption">By continuing you accept our</AppText>
-          <View style={[layout.wrapRow, layout.center]}>
-            <Button
-              role="link"
-              label="Terms"
-              variant="link"
-              onPress={() => openWebPage("/terms")}
-            />
-            <Button
-              role="link"
-              label="Privacy Policy"
-              variant="link"
-              onPress={() => openWebPage("/privacy")}
-            />
-          </View>
-        </View>
+        <AppText variant="caption" style={styles.legalText}>
+          By continuing you accept the <PageLink path="/terms" label="Terms" /> and{" "}
+          <PageLink path="/privacy" label="Privacy Policy" />.
+        </AppText>
       </ScrollContent>
     </View>
+  );
+}
+
+function PageLink({ path, label }) {
+  const { openWebPage } = useExternalLinks();
+  return (
+    <AppText
+      role="link"
+      variant="caption"
+      color="link"
+      onPress={() => openWebPage(path)}
+      style={styles.link}
+    >
+      {label}
+    </AppText>
   );
 }
 
 function Cover() {
   return (
     <View style={styles.cover}>
-      <CourtBackground court={COVER_COURT} bottomOpacity={1} />
+      <CourtBackground bottomOpacity={1} />
       <TopInset />
       <View style={[layout.tightRow, styles.brand]}>
         <Logo size={56} />
@@ -97,5 +96,7 @@ const styles = StyleSheet.create({
   cover: { flexGrow: 1, justifyContent: "space-between" },
   brand: { paddingHorizontal: 20, paddingVertical: spacing.gap },
   content: { flexGrow: 0, paddingHorizontal: 20 },
+  legalText: { marginTop: spacing.small, textAlign: "center" },
+  link: { textDecorationLine: "underline" },
   introduction: { marginBottom: spacing.gutter },
 });

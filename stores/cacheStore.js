@@ -23,6 +23,7 @@ export const useCacheStore = create(() => ({
 
 // Kept outside the state, so that reloading an unchanged document renders nothing.
 const cachedAtMsByPath = new Map();
+const retainedPaths = [];
 
 export function getCachedDocument(tableName, id) {
   return useCacheStore.getState()[tableName][id];
@@ -42,8 +43,21 @@ export function cacheQueryResults(tableName, documents, matchesQuery) {
   const documentById = Object.fromEntries(documents.map((document) => [document.id, document]));
   const removedIds = Object.values(useCacheStore.getState()[tableName])
     .filter((document) => document && !documentById[document.id] && matchesQuery(document))
-    .map((document) => document.id);
+    .map((document) => document.id)
+    .filter((id) => !retainedPaths.includes(`${tableName}/${id}`));
   updateTable(tableName, documentById, removedIds);
+}
+
+/**
+ * Keeps query results from removing a document until the returned function is called. A document
+ * with its own listener is about to be updated, and would otherwise vanish for one render.
+ */
+export function retainDocument(tableName, id) {
+  const path = `${tableName}/${id}`;
+  retainedPaths.push(path);
+  return () => {
+    retainedPaths.splice(retainedPaths.indexOf(path), 1);
+  };
 }
 
 export function resetCache(tables = {}) {

@@ -3,6 +3,7 @@ import { spacing } from "./theme.js";
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   center: { alignItems: "center", justifyContent: "center" },
   centerText: { textAlign: "center" },

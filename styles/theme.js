@@ -56,7 +56,7 @@ export const courtColors = {
   synthetic: ["#155e75", "#166534"],
   wood: ["#92591c", "#854d0e"],
   unknown: ["#1e3a5f", "#134e4a", "#312e81"],
-  paint: ["#c2410c", "#1d4ed8", "#be123c", "#0e7490", "#6d28d9"],
+  paint: ["#b45309", "#1d4ed8", "#c2410c", "#0e7490", "#6d28d9"],
 };
 
 export const spacing = { tiny: 4, small: 8, gap: 12, gutter: 16, large: 24 };

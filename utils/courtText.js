@@ -19,9 +19,9 @@ export function listCourtFacts({ hoops, surface, hasLights }) {
 }
 
 export function formatDistance(meters, usesMiles) {
-  if (!usesMiles && meters < 995) return `${Math.round(meters / 10) * 10} m`;
+  if (!usesMiles && meters < 995) return `${Math.round(meters / 10) * 10}\u00A0m`;
   const distance = meters / (usesMiles ? METERS_PER_MILE : 1000);
-  return `${distance.toFixed(distance < 10 ? 1 : 0)} ${usesMiles ? "mi" : "km"}`;
+  return `${distance.toFixed(distance < 10 ? 1 : 0)}\u00A0${usesMiles ? "mi" : "km"}`;
 }
 
 /** Returns the courts whose name or address contains every word of `text`. */

@@ -50,10 +50,14 @@ export function formatCountdown(game, currentTimeMs) {
   return remainingMs > 0 ? `Starts in ${formatDuration(remainingMs)}` : "Playing now";
 }
 
-/** Returns whether a game is on, such as "Needs 2 more" or "Cancelled", and any foreign time zone. */
+/** Returns whether a game is on, such as "Needs 2 more" or "Cancelled", and notes on its start. */
 export function formatGameState(game, clock) {
   const state = isGameActive(game, clock.currentTimeMs)
     ? formatAvailability(getRosterCounts(game))
     : getStatusTag(game, clock.currentTimeMs).label;
-  return joinDetails(state, formatTimeZoneLabel(game, clock));
+  return joinDetails(
+    state,
+    formatCountdown(game, clock.currentTimeMs),
+    formatTimeZoneLabel(game, clock),
+  );
 }

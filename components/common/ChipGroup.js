@@ -19,7 +19,7 @@ export default function ChipGroup({
           label={getOptionLabel(option)}
           isSelected={option === value}
           onPress={() => onChange(isOptional && option === value ? null : option)}
-          style={styles.chip}
+          style={layout.grow}
         />
       ))}
     </View>
@@ -28,5 +28,4 @@ export default function ChipGroup({
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  chip: { flexGrow: 1 },
 });

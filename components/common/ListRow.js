@@ -10,6 +10,7 @@ export default function ListRow({
   icon,
   leading,
   title,
+  titleLineCount = 2,
   subtitle,
   trailing,
   isDestructive = false,
@@ -29,7 +30,7 @@ export default function ListRow({
         <AppText
           variant="subheading"
           color={isDestructive ? "dangerText" : "title"}
-          numberOfLines={2}
+          numberOfLines={titleLineCount}
         >
           {title}
         </AppText>

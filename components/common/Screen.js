@@ -1,6 +1,8 @@
-import { KeyboardAvoidingView, View } from "react-native";
+import { LinearGradient } from "expo-linear-gradient";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../styles/layout.js";
+import { applyOpacity, colors } from "../../styles/theme.js";
 import Backdrop from "./Backdrop.js";
 import ConnectionBanner from "./ConnectionBanner.js";
 
@@ -13,6 +15,7 @@ export default function Screen({ isFullBleed = false, children }) {
         {!isFullBleed && <TopInset />}
         {children}
       </KeyboardAvoidingView>
+      {isFullBleed && <StatusBarScrim />}
     </Backdrop>
   );
 }
@@ -25,3 +28,17 @@ export function TopInset() {
     </View>
   );
 }
+
+/** Keeps the status bar legible over whatever scrolls under it. */
+function StatusBarScrim() {
+  return (
+    <LinearGradient
+      colors={[colors.background, applyOpacity(colors.background, 0)]}
+      style={[styles.scrim, { height: useSafeAreaInsets().top }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+});

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { TextInput, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKeyboardVisibility } from "../../hooks/useKeyboardVisibility.js";
@@ -37,18 +37,14 @@ export default function ScrollContent({ header, style, children }) {
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-      contentContainerStyle={styles.grow}
+      contentContainerStyle={layout.grow}
     >
-      <View ref={contentRef} collapsable={false} style={styles.grow}>
+      <View ref={contentRef} collapsable={false} style={layout.grow}>
         {header}
-        <View style={[styles.grow, layout.column, layout.gutters, { paddingBottom }, style]}>
+        <View style={[layout.grow, layout.column, layout.gutters, { paddingBottom }, style]}>
           {children}
         </View>
       </View>
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-});

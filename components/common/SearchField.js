@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
-    fontSize: 15,
+    fontSize: 14,
     color: colors.body,
   },
   clearButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },

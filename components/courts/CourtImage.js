@@ -4,12 +4,26 @@ import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { applyOpacity, colors, courtColors, radii } from "../../styles/theme.js";
 import { selectById } from "../../utils/hashing.js";
 
-const ROTATION_ANGLES = [-12, -9, -6, 0, 6, 9, 12];
+const ROTATION_ANGLES = [-9, -13, -6, -11, 6, 9, 12];
+const BRAND_APPEARANCE = {
+  backgroundColor: courtColors.synthetic[0],
+  paintColor: colors.orange,
+  rotationAngle: -9,
+};
 
-/** Drawn court lines, coloured by the court's surface and varied by its id. */
+function getAppearance({ id, surface }) {
+  return {
+    backgroundColor: selectById(courtColors[surface ?? "unknown"], id),
+    paintColor: selectById(courtColors.paint, id),
+    rotationAngle: selectById(ROTATION_ANGLES, id),
+  };
+}
+
+/** Drawn court lines, coloured by the court's surface and varied by its id. Without a court, in the brand's colours. */
 function CourtImage({ court, style }) {
-  const backgroundColor = selectById(courtColors[court.surface ?? "unknown"], court.id);
-  const paintColor = selectById(courtColors.paint, court.id);
+  const { backgroundColor, paintColor, rotationAngle } = court
+    ? getAppearance(court)
+    : BRAND_APPEARANCE;
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor }, style]}>
@@ -23,7 +37,7 @@ function CourtImage({ court, style }) {
           fill="none"
           stroke={applyOpacity(colors.body, 0.7)}
           strokeWidth={1.2}
-          transform={`rotate(${selectById(ROTATION_ANGLES, court.id)})`}
+          transform={`rotate(${rotationAngle})`}
         >
           <Path d="M-130-70h260v140h-260zM0-70v140" />
           <Circle r={17} fill={paintColor} />

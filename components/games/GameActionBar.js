@@ -10,7 +10,7 @@ import {
   useJoinButton,
   useLeaveConfirmation,
 } from "../../hooks/useRosterActions.js";
-import { useShareGame } from "../../hooks/useShareGame.js";
+import { useShareButton } from "../../hooks/useShareButton.js";
 import { useUserId } from "../../stores/sessionStore.js";
 import BottomBar from "../common/BottomBar.js";
 import Button from "../common/Button.js";
@@ -22,14 +22,7 @@ export default function GameActionBar({ game }) {
 }
 
 function ShareButton({ game, variant = "secondary" }) {
-  return (
-    <Button
-      label="Share link"
-      icon="share-outline"
-      variant={variant}
-      onPress={useShareGame(game)}
-    />
-  );
+  return <Button {...useShareButton(game)} variant={variant} />;
 }
 
 function PlayerBar({ game }) {

@@ -70,5 +70,5 @@ function JoinButton({ game }) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 14 },
   summary: { flex: 1, gap: 10 },
-  joinButton: { maxWidth: "36%" },
+  joinButton: { minWidth: 64, maxWidth: "37%", paddingHorizontal: 12 },
 });

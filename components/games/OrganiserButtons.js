@@ -4,13 +4,21 @@ import { useOrganiserActions } from "../../hooks/useOrganiserActions.js";
 import { layout } from "../../styles/layout.js";
 import Button from "../common/Button.js";
 
-const BUTTON_PROPS = { variant: "secondary", isCompact: true, style: layout.fill };
+const BUTTON_PROPS = { variant: "secondary", isCompact: true, style: layout.grow };
 
 export default function OrganiserButtons({ game }) {
   const navigation = useNavigation();
   const { confirmCancel } = useOrganiserActions(game);
   return (
-    <View style={layout.tightRow}>
+    <View style={layout.wrapRow}>
+      {game.teams && (
+        <Button
+          {...BUTTON_PROPS}
+          label="Teams"
+          icon="people-outline"
+          onPress={() => navigation.navigate("FormTeams", { gameId: game.id })}
+        />
+      )}
       <Button
         {...BUTTON_PROPS}
         label="Edit"

@@ -3,7 +3,7 @@ import { POINTS_PER_GAME } from "../../functions/domain/ranks.js";
 import { useOwnParticipation } from "../../hooks/useGames.js";
 import { teamColorNames } from "../../styles/theme.js";
 import { formatWinner, getOutcomeTag } from "../../utils/gameLabels.js";
-import { formatSignedNumber, joinDetails } from "../../utils/labels.js";
+import { formatSignedNumber } from "../../utils/labels.js";
 import Card from "../common/Card.js";
 import IconDisc from "../common/IconDisc.js";
 import ListRow from "../common/ListRow.js";
@@ -32,8 +32,9 @@ export default function ResultCard({ game }) {
 }
 
 function formatEarnings(game, { state, ratingChange }) {
-  return joinDetails(
+  const lines = [
     ratingChange ? `Your rating ${formatSignedNumber(ratingChange)}` : "Your rating is unchanged",
-    state === "present" && isGameCounted(game) && `+${POINTS_PER_GAME} points for playing`,
-  );
+    state === "present" && isGameCounted(game) && `${POINTS_PER_GAME} rank points for playing`,
+  ];
+  return lines.filter(Boolean).join("\n");
 }

@@ -15,7 +15,7 @@ import CourtImage from "../courts/CourtImage.js";
 
 function CourtCard({ court, nextGame, imageHeight }) {
   const navigation = useNavigation();
-  const details = joinDetails(useDistanceText(court), ...listCourtFacts(court));
+  const details = joinDetails(useDistanceText(court), ...listCourtFacts(court).slice(0, 2));
   return (
     <Card
       onPress={() => navigation.navigate("CourtDetail", { courtId: court.id })}

@@ -113,10 +113,11 @@ export default function CourtMap({ mapView, content, location, isFullScreen, onF
 
 function NewGameButton() {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   return (
     <Button
-      label="New game"
-      icon={useIsOnline() ? "add" : "cloud-offline-outline"}
+      label={isOnline ? "New game" : "Reconnect to create"}
+      icon={isOnline && "add"}
       variant="orange"
       requiresNetwork
       onPress={() => navigation.navigate("GameForm")}

@@ -3,7 +3,7 @@ import { ActivityIndicator, ScrollView, StyleSheet } from "react-native";
 import { getUniqueItems } from "../../functions/domain/lists.js";
 import { useMapSearch } from "../../hooks/useMapSearch.js";
 import { useIsOnline } from "../../stores/sessionStore.js";
-import { colors } from "../../styles/theme.js";
+import { colors, radii } from "../../styles/theme.js";
 import ListCard from "../common/ListCard.js";
 import ListRow from "../common/ListRow.js";
 import CourtRow from "../courts/CourtRow.js";
@@ -83,5 +83,5 @@ function PendingCitiesRow({ cities }) {
 }
 
 const styles = StyleSheet.create({
-  results: { flexGrow: 0 },
+  results: { flexGrow: 0, borderRadius: radii.card },
 });

@@ -18,10 +18,11 @@ export default function PlayerRow({ player, action }) {
         <ListRow
           leading={<Avatar player={player} size={48} ringColor={rankColors[player.rank]} />}
           title={player.displayName}
+          titleLineCount={1}
           subtitle={
             player.rank && joinDetails(player.rank, formatCount(player.gamesPlayed, "game"))
           }
-          trailing={action && null}
+          trailing={action ? null : undefined}
           onPress={() => navigation.navigate("Player", { userId: player.id })}
           style={layout.fill}
         />

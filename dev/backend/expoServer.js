@@ -1,4 +1,5 @@
-import { execa } from "execa";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { getOrigin, PORTS } from "../localProject.js";
 import { isPortOpen, waitUntilReady } from "./processes.js";
 
@@ -6,29 +7,34 @@ export const PREVIEW_URL = getOrigin("expo");
 
 /** Starts Expo for the dev entry, and returns a function that stops it. */
 export async function startExpo({ isLan = false, stdout = "ignore" } = {}) {
-  const subprocess = execa(
-    "expo",
-    ["start", "dev", "--port", String(PORTS.expo), isLan ? "--lan" : "--localhost"],
-    {
+  const expoArguments = [
+    "start",
+    "dev",
+    "--port",
+    String(PORTS.expo),
+    isLan ? "--lan" : "--localhost",
+  ];
+  const subprocess = spawn(process.execPath, ["node_modules/expo/bin/cli", ...expoArguments], {
+    env: {
+      ...process.env,
+      NODE_ENV: "development",
       // Expo listens on "localhost", which must resolve to the address that the emulators use.
-      env: {
-        NODE_OPTIONS: "--dns-result-order=ipv4first",
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-      },
-      preferLocal: true,
-      reject: false,
-      stdin: "ignore",
-      stdout,
-      stderr: "inherit",
+      NODE_OPTIONS: "--dns-result-order=ipv4first",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      // Without a phone, Expo need not download the native debugger.
+      ...(!isLan && { EXPO_UNSTABLE_HEADLESS: "1" }),
     },
-  );
+    stdio: ["ignore", stdout, "inherit"],
+  });
+  const exit = once(subprocess, "exit");
+  process.once("exit", () => subprocess.kill());
   await waitUntilReady(subprocess, () => isPortOpen(PORTS.expo), "Expo did not start.");
   await buildPreviewBundle();
 
   return async function stopExpo() {
     subprocess.kill();
-    await subprocess;
+    await exit;
   };
 }
 

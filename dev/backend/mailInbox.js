@@ -25,3 +25,7 @@ export function setMailOutage(email, isRefused) {
     method: isRefused ? "PUT" : "DELETE",
   });
 }
+
+export async function countRefusals(email) {
+  return (await fetch(`${getOrigin("mailInbox")}/outages/${email}`)).json();
+}

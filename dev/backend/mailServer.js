@@ -9,20 +9,19 @@ import { startHttpServer } from "./processes.js";
  * Starts an SMTP server that delivers nowhere, and its HTTP inbox. Returns a function that stops both.
  *
  * `GET /?to=ADDRESS` lists messages. `PUT /outages/ADDRESS` makes the server refuse that
- * recipient with a temporary error, until `DELETE /outages/ADDRESS`.
+ * recipient with a temporary error, until a `DELETE`; a `GET` counts the refusals.
  */
 export async function startMailServer(onMessage) {
   const messages = [];
-  const refusedAddresses = new Set();
+  const refusalCountByAddress = new Map();
 
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     onRcptTo({ address }, session, callback) {
-      callback(
-        refusedAddresses.has(address) &&
-          Object.assign(new Error("Try again later"), { responseCode: 451 }),
-      );
+      if (!refusalCountByAddress.has(address)) return callback();
+      refusalCountByAddress.set(address, refusalCountByAddress.get(address) + 1);
+      return callback(Object.assign(new Error("Try again later"), { responseCode: 451 }));
     },
     async onData(stream, session, callback) {
       const { subject, text, html, headerLines } = await simpleParser(stream);
@@ -45,11 +44,14 @@ export async function startMailServer(onMessage) {
     response.json(messages.filter(({ recipients }) => !query.to || recipients.includes(query.to)));
   });
   inbox.put("/outages/:address", ({ params }, response) => {
-    refusedAddresses.add(params.address);
+    refusalCountByAddress.set(params.address, 0);
     response.end();
   });
+  inbox.get("/outages/:address", ({ params }, response) => {
+    response.json(refusalCountByAddress.get(params.address));
+  });
   inbox.delete("/outages/:address", ({ params }, response) => {
-    refusedAddresses.delete(params.address);
+    refusalCountByAddress.delete(params.address);
     response.end();
   });
   const stopInbox = await startHttpServer(inbox, PORTS.mailInbox, LOOPBACK_HOST);

@@ -24,7 +24,7 @@ export async function seedDemoCity() {
   const courts = await Promise.all(DEMO_COURTS.map(seedCourt));
   for (const { id } of DEMO_PLAYERS) await seedFollows(id, omitItems(POPULAR_PLAYER_IDS, [id]));
   for (const [index, { courtId, ...game }] of DEMO_GAMES.entries()) {
-    const ageMs = (DEMO_GAMES.length - index) * 2 * HOUR_MS;
+    const ageMs = (index + 1) * 2 * HOUR_MS;
     await seedDemoGame({ ...game, court: courts.find((court) => court.id === courtId) }, ageMs);
   }
 
@@ -61,7 +61,7 @@ async function seedDemoGame({ start, winner, isCancelled, ...fields }, ageMs) {
   const batch = firestore.batch();
   game.playerIds.forEach((userId, index) => {
     const activity = { userId, type: index === 0 ? "game_created" : "game_joined", refId: game.id };
-    writeActivity(batch, activity, createdAtMs + index * 4 * MINUTE_MS);
+    writeActivity(batch, activity, createdAtMs + (ageMs * index) / game.capacity);
   });
   const currentTimeMs = createdAtMs + HOUR_MS;
   const lastJoin = { type: "player_joined", game, userIds: [game.organiserId] };

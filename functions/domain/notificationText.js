@@ -31,7 +31,7 @@ export function describeNotification(notification, { actorName, courtName, clock
         body: `${gameName} starts at ${formatStartTime(notification, clock)}.`,
       };
     case "respect_opened":
-      return { title: "Give respect", body: `Who earned it in ${gameName}? You have 48 hours.` };
+      return { title: "Give respect", body: `Who earned it in ${gameName}?` };
     case "game_invitation":
       return { title: `${actorName} invited you to play again`, body: `${summary}.` };
     case "organiser_assigned":

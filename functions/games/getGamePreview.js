@@ -37,6 +37,7 @@ export async function fetchGamePreview(codeText, currentTimeMs) {
       name: court.name,
       address: court.address,
       surface: court.surface,
+      source: court.source,
       lat: game.lat,
       lng: game.lng,
     },

@@ -9,7 +9,7 @@ import { getCities, NAME_SEPARATOR } from "./cities.js";
 const MAX_RESULT_COUNT = 8;
 const EXACT_MATCH_BONUS = 1e9;
 // A large city has hundreds of alternate names, so a prefix of one is weaker evidence.
-const ALTERNATE_PREFIX_WEIGHT = 0.1;
+const ALTERNATE_PREFIX_WEIGHT = 0.02;
 
 export const searchCities = defineCallable(
   {
@@ -18,7 +18,7 @@ export const searchCities = defineCallable(
     memory: "512MiB",
   },
   async ({ query }) => {
-    const words = getSearchKey(query).split(" ").filter(Boolean);
+    const words = getSearchKey(query).replaceAll(NAME_SEPARATOR, " ").split(" ").filter(Boolean);
     const matches = findCities(await getCities(), words).slice(0, MAX_RESULT_COUNT);
     return {
       cities: matches.map(({ name, area: { region, country }, lat, lng }) => ({

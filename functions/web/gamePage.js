@@ -31,6 +31,7 @@ export function sendGamePage(request, response) {
     startText,
     spotsText,
     endedMessage,
+    isImportedCourt: court.source === "openstreetmap",
     spots: Array.from({ length: preview.capacity }, (_, index) => ({
       isTaken: index < preview.joinedCount,
     })),
