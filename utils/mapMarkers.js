@@ -1,8 +1,8 @@
 import Supercluster from "supercluster";
 import { getDayOffset } from "../functions/domain/localTime.js";
 
-// Pins closer than about a tenth of the map's width merge.
-const CLUSTER_OPTIONS = { extent: 360, radius: 36, maxZoom: 16 };
+// Pins closer than about a seventh of the map's width merge.
+const CLUSTER_OPTIONS = { extent: 360, radius: 50, maxZoom: 16 };
 const WORLD_BOX = [-180, -90, 180, 90];
 
 export function isGameToday(game, currentTimeMs) {

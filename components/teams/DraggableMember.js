@@ -10,7 +10,6 @@ import MemberTile from "./MemberTile.js";
 
 // A touch on the tile scrolls the screen unless it is held first. The handle drags at once.
 const LONG_PRESS_DELAY_MS = 200;
-const HANDLE_ACTIVATION_DISTANCE = 2;
 
 /** `onDragEnd` receives the drag's `{ x, y }` translation, or null when it was cancelled. */
 export default function DraggableMember({
@@ -61,11 +60,7 @@ export default function DraggableMember({
             </MemberTile>
           </Touchable>
         </GestureDetector>
-        <GestureDetector
-          gesture={createPanGesture()
-            .minDistance(HANDLE_ACTIVATION_DISTANCE)
-            .withTestId(`drag-${id}`)}
-        >
+        <GestureDetector gesture={createPanGesture().minDistance(0).withTestId(`drag-${id}`)}>
           <View collapsable={false} style={[layout.center, styles.handle]}>
             <Icon name="reorder-two-outline" color="muted" />
           </View>

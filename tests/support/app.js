@@ -18,6 +18,7 @@ import { OFFLINE_COPY_KEY } from "../../stores/offlineCopy.js";
 import { hideOverlay } from "../../stores/overlayStore.js";
 import { useSessionStore } from "../../stores/sessionStore.js";
 import { createUniquePosition } from "./games.js";
+import { waitForResponses } from "./loopbackRequests.js";
 import { createCustomToken, releaseListeners } from "./players.js";
 import { unmountScreens } from "./unmountScreens.js";
 
@@ -90,6 +91,7 @@ async function closeApp() {
   if (!client) return;
   await unmountScreens();
   await deleteApp(client.app);
+  await waitForResponses();
   client = null;
   resetCache();
   hideOverlay();

@@ -1,7 +1,5 @@
-import { Agent } from "node:http";
 import { configure } from "@testing-library/react-native";
-import NodeXMLHttpRequest from "xhr2";
-import { LOOPBACK_HOST } from "../../dev/localProject.js";
+import { abortOpenRequests, LoopbackXMLHttpRequest } from "./loopbackRequests.js";
 import "./nativeModules.js";
 import { unmountScreens } from "./unmountScreens.js";
 
@@ -38,27 +36,14 @@ jest.mock("expo-crypto", () => {
   };
 });
 
-const requests = [];
-
-/** After a failed request Firestore probes a Google URL, so other hosts get a closed local port. */
-class LoopbackXMLHttpRequest extends NodeXMLHttpRequest {
-  open(method, url, ...options) {
-    requests.push(this);
-    return super.open(
-      method,
-      new URL(url).hostname === LOOPBACK_HOST ? url : `http://${LOOPBACK_HOST}:1`,
-      ...options,
-    );
-  }
-
-  // xhr2 warns about the empty body that Firestore sends with a GET.
-  send(body) {
-    return super.send(body || null);
-  }
-}
-// The Firestore emulator closes each connection, which Node's default agent would try to reuse.
-LoopbackXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 globalThis.XMLHttpRequest = LoopbackXMLHttpRequest;
+
+const timers = [];
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...parameters) => {
+  timers.push(startTimer(...parameters));
+  return timers.at(-1);
+};
 
 configure({ asyncUtilTimeout: 45_000 });
 
@@ -78,5 +63,8 @@ afterEach(async () => {
   if (calls.length > 0) throw new Error(`the test logged an error or a warning: ${calls[0]}`);
 });
 
-// Firestore's listen requests stay open after its client is deleted.
-afterAll(() => requests.forEach((request) => request.abort()));
+// Firestore's channels keep their requests and timers after its client is deleted.
+afterAll(() => {
+  abortOpenRequests();
+  timers.forEach((timer) => clearTimeout(timer));
+});
