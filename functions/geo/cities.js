@@ -5,13 +5,36 @@ import { iterateLocalities, loadRegionNames } from "./geoNames.js";
 export const NAME_SEPARATOR = "|";
 const MIN_POPULATION = 5000;
 const ALIASES_BY_COUNTRY_CODE = { US: "USA America", GB: "UK Great Britain", AE: "UAE" };
+const INDEXED_PREFIX_LENGTH = 3;
 
-let citiesPromise;
+let cityIndexPromise;
 
-/** Returns the cities, most populous first. The first call loads them. */
-export function getCities() {
-  citiesPromise ??= loadCities();
-  return citiesPromise;
+/** Returns the cities that may have a name starting with `nameKey`. The first call loads them. */
+export async function getCandidateCities(nameKey) {
+  cityIndexPromise ??= loadCities().then(indexCities);
+  return (await cityIndexPromise).get(nameKey.slice(0, INDEXED_PREFIX_LENGTH)) ?? [];
+}
+
+/** Returns a Map from each short prefix of a name to the cities with such a name. */
+function indexCities(cities) {
+  const citiesByPrefix = new Map();
+  for (const city of cities) {
+    for (const prefix of getPrefixes(city.nameKeys.split(NAME_SEPARATOR))) {
+      if (!citiesByPrefix.has(prefix)) citiesByPrefix.set(prefix, []);
+      citiesByPrefix.get(prefix).push(city);
+    }
+  }
+  return citiesByPrefix;
+}
+
+function getPrefixes(nameKeys) {
+  const prefixes = new Set();
+  for (const nameKey of nameKeys) {
+    for (let length = 1; length <= INDEXED_PREFIX_LENGTH; length += 1) {
+      prefixes.add(nameKey.slice(0, length));
+    }
+  }
+  return prefixes;
 }
 
 async function loadCities() {
@@ -36,7 +59,7 @@ async function loadCities() {
       nameKeys: getSearchKey(names.join(NAME_SEPARATOR)),
     });
   }
-  return cities.sort((first, second) => second.population - first.population);
+  return cities;
 }
 
 /** Returns a region and its country, with the words by which a query may name them. */

@@ -4,7 +4,7 @@ import { requireSignIn } from "../common/guards.js";
 import { MAX_SEARCH_QUERY_LENGTH } from "../domain/limits.js";
 import { sortByNumber } from "../domain/lists.js";
 import { getSearchKey } from "../domain/text.js";
-import { getCities, NAME_SEPARATOR } from "./cities.js";
+import { getCandidateCities, NAME_SEPARATOR } from "./cities.js";
 
 const MAX_RESULT_COUNT = 8;
 const EXACT_MATCH_BONUS = 1e9;
@@ -19,7 +19,7 @@ export const searchCities = defineCallable(
   },
   async ({ query }) => {
     const words = getSearchKey(query).replaceAll(NAME_SEPARATOR, " ").split(" ").filter(Boolean);
-    const matches = findCities(await getCities(), words).slice(0, MAX_RESULT_COUNT);
+    const matches = (await findCities(words)).slice(0, MAX_RESULT_COUNT);
     return {
       cities: matches.map(({ name, area: { region, country }, lat, lng }) => ({
         name,
@@ -33,11 +33,12 @@ export const searchCities = defineCallable(
 );
 
 /** Reads as many `words` as possible as the city's name, and the rest as its region or country. */
-function findCities(cities, words) {
+async function findCities(words) {
   for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount -= 1) {
-    const namePrefix = NAME_SEPARATOR + words.slice(0, nameWordCount).join(" ");
+    const nameKey = words.slice(0, nameWordCount).join(" ");
+    const namePrefix = NAME_SEPARATOR + nameKey;
     const areaWords = words.slice(nameWordCount);
-    const matches = cities.filter(
+    const matches = (await getCandidateCities(nameKey)).filter(
       (city) => city.nameKeys.includes(namePrefix) && matchesArea(city.area, areaWords),
     );
     if (matches.length > 0) return sortByNumber(matches, (city) => -scoreMatch(city, namePrefix));
