@@ -1,40 +1,45 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { useServices } from "../contexts/DependenciesContext.js";
+import { useCacheStore } from "../stores/cacheStore.js";
 import { useUserId } from "../stores/sessionStore.js";
+import { NOTIFICATION_LIST_ID } from "../utils/pages.js";
 import { ignoreError } from "../utils/promises.js";
 import { useCachedMatches } from "./useLiveData.js";
 import { usePagedList } from "./usePagedList.js";
 
-export function useUnreadNotifications() {
-  return useCachedMatches("unreadNotifications", () => true);
+/** Counts unread notifications, except old ones that the player passed over by not scrolling. */
+export function useUnreadCount() {
+  const lastSeenMs = useCacheStore(
+    (state) =>
+      state.pagedLists[NOTIFICATION_LIST_ID]?.items.find((item) => item.readAtMs)?.createdAtMs ?? 0,
+  );
+  return useCachedMatches("unreadNotifications", (item) => item.createdAtMs > lastSeenMs).length;
 }
 
 /**
- * Returns the paged list of notifications, and marks them read while the screen is focused.
- * `isNew(notification)` stays true until the next visit for those that were unread.
+ * Returns the paged list of notifications, and marks the loaded ones read while the screen is
+ * focused. `isNew(notification)` stays true until the next visit for those that were unread.
  */
 export function useNotificationList() {
   const { notificationService } = useServices();
   const userId = useUserId();
-  const unreadNotifications = useUnreadNotifications();
+  const pageSource = useMemo(
+    () => notificationService.getNotificationPages(userId),
+    [notificationService, userId],
+  );
+  const list = usePagedList(NOTIFICATION_LIST_ID, pageSource);
   const [focusedAtMs, setFocusedAtMs] = useState(Infinity);
 
   useFocusEffect(useCallback(() => setFocusedAtMs(Date.now()), []));
   useFocusEffect(
     useCallback(() => {
-      notificationService.markAsRead(unreadNotifications.map(({ id }) => id)).catch(ignoreError);
-    }, [notificationService, unreadNotifications]),
+      const unreadIds = (list.data ?? []).filter((item) => !item.readAtMs).map((item) => item.id);
+      if (unreadIds.length > 0) notificationService.markAsRead(unreadIds).catch(ignoreError);
+    }, [notificationService, list.data]),
   );
 
-  const pageSource = useMemo(
-    () => notificationService.getNotificationPages(userId),
-    [notificationService, userId],
-  );
-  return {
-    list: usePagedList("notifications", pageSource),
-    isNew: ({ readAtMs }) => readAtMs === null || readAtMs >= focusedAtMs,
-  };
+  return { list, isNew: ({ readAtMs }) => readAtMs === null || readAtMs >= focusedAtMs };
 }
 
 export function openNotification(navigation, { gameId, actorId }) {

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/common/Icon.js";
 import { useAccountSubscriptions } from "../hooks/useAccountSubscriptions.js";
-import { useUnreadNotifications } from "../hooks/useNotifications.js";
+import { useUnreadCount } from "../hooks/useNotifications.js";
 import { usePushMessages } from "../hooks/usePushMessages.js";
 import { useRankCelebration } from "../hooks/useRankCelebration.js";
 import AlertsScreen from "../screens/AlertsScreen.js";
@@ -26,7 +26,7 @@ const ICON_BY_ROUTE = {
 
 export default function HomeTabs() {
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
-  const unreadCount = useUnreadNotifications().length;
+  const unreadCount = useUnreadCount();
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,

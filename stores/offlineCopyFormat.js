@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES } from "../functions/domain/gameStatus.js";
 import { sortByNumber } from "../functions/domain/lists.js";
 import { getMemberIds } from "../functions/domain/roster.js";
-import { HISTORY_LIST_ID, PAGE_SIZE } from "../utils/pages.js";
+import { HISTORY_LIST_ID, NOTIFICATION_LIST_ID, PAGE_SIZE } from "../utils/pages.js";
 
 // Changing the stored shape needs a new version, and a migration in parseOfflineCopy.
 const FORMAT_VERSION = 1;
@@ -63,7 +63,7 @@ function getEssentialIds({ games }, ownerId) {
     (game) => game && ACTIVE_STATUSES.includes(game.status) && getMemberIds(game).includes(ownerId),
   );
   const gameIds = ownGames.flatMap((game) => [game.id, game.courtId, ...game.playerIds]);
-  return new Set([ownerId, HISTORY_LIST_ID, ...gameIds]);
+  return new Set([ownerId, HISTORY_LIST_ID, NOTIFICATION_LIST_ID, ...gameIds]);
 }
 
 function keepFirstPage({ items, hasMore }) {

@@ -1,5 +1,6 @@
 export const PAGE_SIZE = 20;
 export const HISTORY_LIST_ID = "history";
+export const NOTIFICATION_LIST_ID = "notifications";
 
 /** @typedef {{ items: { id: string }[], hasMore: boolean }} PagedList */
 
