@@ -19,7 +19,7 @@ const sharedSettings = {
   transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES.join("|")})`],
 };
 
-export function createPhoneProject(platform) {
+function createPhoneProject(platform) {
   return {
     ...sharedSettings,
     displayName: platform,

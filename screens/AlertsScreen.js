@@ -1,12 +1,12 @@
-import Button from "../components/common/Button.js";
 import EmptyState from "../components/common/EmptyState.js";
 import ResourceList from "../components/common/ResourceList.js";
 import Screen from "../components/common/Screen.js";
 import { TabHeader } from "../components/common/ScreenHeader.js";
+import FindGameButton from "../components/games/FindGameButton.js";
 import AlertCard from "../components/players/AlertCard.js";
 import { useNotificationList } from "../hooks/useNotifications.js";
 
-export default function AlertsScreen({ navigation }) {
+export default function AlertsScreen() {
   const { list, isNew } = useNotificationList();
   return (
     <Screen>
@@ -22,12 +22,7 @@ export default function AlertsScreen({ navigation }) {
             title="No alerts yet"
             message="Join a game and we'll tell you about changes, open spots and when it starts."
           >
-            <Button
-              label="Find a game"
-              icon="map"
-              isCompact
-              onPress={() => navigation.navigate("Map")}
-            />
+            <FindGameButton />
           </EmptyState>
         }
       />

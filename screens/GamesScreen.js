@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import Button from "../components/common/Button.js";
 import Card from "../components/common/Card.js";
 import EmptyState from "../components/common/EmptyState.js";
 import IconButton from "../components/common/IconButton.js";
@@ -9,6 +8,7 @@ import ResourceList from "../components/common/ResourceList.js";
 import Screen from "../components/common/Screen.js";
 import { TabHeader } from "../components/common/ScreenHeader.js";
 import SectionHeader from "../components/common/SectionHeader.js";
+import FindGameButton from "../components/games/FindGameButton.js";
 import GameCard from "../components/games/GameCard.js";
 import HistoryRow from "../components/games/HistoryRow.js";
 import RespectPrompt from "../components/games/RespectPrompt.js";
@@ -37,12 +37,7 @@ export default function GamesScreen({ navigation }) {
       {games.length === 0 && history.data && (
         <Card>
           <EmptyState title="Nothing coming up" message="Join a game near you, or set up your own.">
-            <Button
-              label="Find a game"
-              icon="map"
-              isCompact
-              onPress={() => navigation.navigate("Map")}
-            />
+            <FindGameButton />
           </EmptyState>
         </Card>
       )}

@@ -14,7 +14,7 @@ export async function startBackend({ host = LOOPBACK_HOST, emulatorArguments = [
   return () => Promise.all(stopFunctions.map((stopServer) => stopServer()));
 }
 
-export async function isBackendRunning() {
+async function isBackendRunning() {
   return (await isPortOpen(PORTS.mailInbox)) && isPortOpen(PORTS.functions);
 }
 

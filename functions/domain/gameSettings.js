@@ -6,7 +6,7 @@ import { cleanParagraphs, parseOptionalText } from "./text.js";
 
 export const TEAM_SIZE_BY_FORMAT = { "3v3": 3, "4v4": 4, "5v5": 5 };
 export const FORMATS = Object.keys(TEAM_SIZE_BY_FORMAT);
-export const MIN_LEAD_TIME_MS = 15 * MINUTE_MS;
+const MIN_LEAD_TIME_MS = 15 * MINUTE_MS;
 export const MAX_LEAD_TIME_MS = 30 * DAY_MS;
 
 const DEFAULT_EXTRA_PLAYER_COUNT = 2;

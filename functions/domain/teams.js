@@ -3,7 +3,7 @@ import { MAX_GUEST_COUNT } from "./limits.js";
 import { omitItems } from "./lists.js";
 import { RuleError } from "./RuleError.js";
 
-export const TEAM_NAMES = ["A", "B", "C"];
+const TEAM_NAMES = ["A", "B", "C"];
 
 /** Firebase user ids contain no hyphen, so a guest id never equals one. */
 export const GUEST_ID_PREFIX = "guest-";

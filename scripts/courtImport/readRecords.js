@@ -1,4 +1,5 @@
 import { readFile, stat } from "node:fs/promises";
+import { cleanLine } from "../../functions/domain/text.js";
 import { UsageError } from "../commandLine.js";
 
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
@@ -47,7 +48,7 @@ async function readJson(filePath) {
     if (size > MAX_FILE_BYTES) throw new Error(`it has ${size} bytes, and the limit is 50 MB`);
     return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(await readFile(filePath)));
   } catch (error) {
-    throw new UsageError(`Cannot read ${filePath} as UTF-8 JSON: ${error.message}`);
+    throw new UsageError(`Cannot read ${filePath} as UTF-8 JSON: ${cleanLine(error.message)}`);
   }
 }
 

@@ -47,11 +47,12 @@ globalThis.setTimeout = (...parameters) => {
 
 configure({ asyncUtilTimeout: 45_000 });
 
+// Updates come from a real server at any moment, so they cannot be wrapped in act().
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
 let consoleSpies;
 
 beforeEach(() => {
-  // Updates come from a real server at any moment, so they cannot be wrapped in act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   consoleSpies = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
 });
 
