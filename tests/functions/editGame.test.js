@@ -81,7 +81,7 @@ describe("updateGame", () => {
 
   test("copies the position of a new court", async () => {
     const { gameId, organiser } = await createGame();
-    const court = await createCourt({ lat: 40.42, lng: -3.7 });
+    const court = await createCourt({ lat: 40.42, lng: -3.7, timeZone: "Europe/Madrid" });
 
     await organiser.callFunction("updateGame", { gameId, courtId: court.id });
 

@@ -56,7 +56,7 @@ test("mails a cancellation with the game's link", async () => {
 });
 
 test("mails a new time in the court's time zone", async () => {
-  const court = await createCourt({ lat: 35.68, lng: 139.69 });
+  const court = await createCourt({ timeZone: "Asia/Tokyo" });
   const { gameId, organiser, players } = await createGame({ playerCount: 2, court });
 
   await organiser.callFunction("updateGame", {

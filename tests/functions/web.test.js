@@ -48,7 +48,7 @@ describe("the game page", () => {
   });
 
   test("shows the court's local time", async () => {
-    const court = await createCourt({ lat: 40.73, lng: -73.99 });
+    const court = await createCourt({ timeZone: "America/New_York" });
     const { game } = await createGame({ court, startAtMs: Date.parse("2027-01-13T00:30Z") });
 
     expect(await fetchGamePage(game)).toContain("<h1>Tue 12 Jan, 19:30</h1>");

@@ -3,15 +3,16 @@ import { collections } from "../../functions/common/database.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../functions/domain/durations.js";
 import { createPlayers, createUniqueId, getIds } from "./players.js";
 
-/** Returns a random position in the South Atlantic, whose time zone is UTC. */
+/** Returns a random position, from an area so large that no two tests share a map view. */
 export function createUniquePosition() {
-  return { lat: -50 + 35 * Math.random(), lng: -4 + 11 * Math.random() };
+  return { lat: -54 + 108 * Math.random(), lng: -175 + 350 * Math.random() };
 }
 
 export function createCourt(fields) {
   return seedCourt({
     name: `Court ${createUniqueId()}`,
     hoops: 2,
+    timeZone: "UTC",
     ...createUniquePosition(),
     ...fields,
   });
