@@ -55,9 +55,9 @@ export function formatGameState(game, clock) {
   const state = isGameActive(game, clock.currentTimeMs)
     ? formatAvailability(getRosterCounts(game))
     : getStatusTag(game, clock.currentTimeMs).label;
-  return joinDetails(
-    state,
+  const startNotes = joinDetails(
     formatCountdown(game, clock.currentTimeMs),
     formatTimeZoneLabel(game, clock),
   );
+  return startNotes ? `${state}\n${startNotes}` : state;
 }

@@ -9,6 +9,7 @@ const PAST_TIMEOUT_MS = 21_000;
 export async function captureConnectionStates(browser) {
   const { page, captureScreen, tapControl, fillField, openTab, goBack, closeScene } =
     await openScene(browser, { displayName: "Marco" });
+  await page.getByLabel("Pin: Mill Street, 1 game coming up").waitFor();
   await page.clock.install();
   await page.route(`${getOrigin("firestore")}/**`, () => {});
 
