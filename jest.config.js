@@ -44,6 +44,8 @@ export default {
   globalTeardown: "<rootDir>/tests/support/globalTeardown.js",
   // The emulators need the remaining cores.
   maxWorkers: "50%",
+  // A worker that has run many screen tests holds over 1 GB, so Jest replaces it between files.
+  workerIdleMemoryLimit: "300MB",
   testTimeout: 180_000,
   projects: [
     {
