@@ -16,7 +16,10 @@ export function getGameBadge(games, currentTimeMs) {
   return { isToday: todayCount > 0, gameCount: todayCount || games.length };
 }
 
-/** Groups the courts that would overlap on a map `lngSpan` degrees wide. */
+/**
+ * Groups the courts that would overlap on a map `lngSpan` degrees wide.
+ * A group splits when the map is `expandedLngSpan` degrees wide.
+ */
 export function clusterCourts(courts, lngSpan) {
   const index = new Supercluster(CLUSTER_OPTIONS).load(
     courts.map((court) => ({
@@ -29,6 +32,9 @@ export function clusterCourts(courts, lngSpan) {
   return index.getClusters(WORLD_BOX, zoom).map((feature) => {
     const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
     const [lng, lat] = feature.geometry.coordinates;
-    return { lat, lng, courts: leaves.map((leaf) => leaf.properties.court) };
+    const expandedLngSpan = feature.properties.cluster
+      ? 360 / 2 ** index.getClusterExpansionZoom(feature.id)
+      : lngSpan;
+    return { lat, lng, expandedLngSpan, courts: leaves.map((leaf) => leaf.properties.court) };
   });
 }

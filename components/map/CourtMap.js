@@ -30,8 +30,11 @@ export default function CourtMap({ mapView, content, location, isFullScreen, onF
   const [searchText, setSearchText] = useState("");
 
   const handleClusterPress = useCallback(
-    (position) =>
-      moveMap(scaleRegion({ ...getStoredMapView().region, ...position }, CLUSTER_ZOOM_SCALE)),
+    (position, expandedLngSpan = Infinity) => {
+      const centeredRegion = { ...getStoredMapView().region, ...position };
+      const scale = Math.min(CLUSTER_ZOOM_SCALE, expandedLngSpan / centeredRegion.lngSpan);
+      moveMap(scaleRegion(centeredRegion, scale));
+    },
     [moveMap],
   );
 

@@ -22,7 +22,7 @@ export default function CourtMarkers({ content, lngSpan, onClusterPress }) {
       />
     ));
   }
-  return clusters.map(({ lat, lng, courts: members }) => {
+  return clusters.map(({ lat, lng, expandedLngSpan, courts: members }) => {
     const games = members.flatMap((court) => gamesByCourtId.get(court.id) ?? []);
     const badge = getGameBadge(games, currentTimeMs);
     return members.length === 1 ? (
@@ -33,6 +33,7 @@ export default function CourtMarkers({ content, lngSpan, onClusterPress }) {
         lat={lat}
         lng={lng}
         courtCount={members.length}
+        expandedLngSpan={expandedLngSpan}
         {...badge}
         onPress={onClusterPress}
       />
@@ -55,14 +56,21 @@ const CourtMarker = memo(function CourtMarker({ court, ...badge }) {
   );
 });
 
-const ClusterMarker = memo(function ClusterMarker({ lat, lng, courtCount, onPress, ...badge }) {
+const ClusterMarker = memo(function ClusterMarker({
+  lat,
+  lng,
+  courtCount,
+  expandedLngSpan,
+  onPress,
+  ...badge
+}) {
   const { MapMarker } = useAdapters();
   return (
     <MapMarker
       lat={lat}
       lng={lng}
       label={formatMarkerLabel(formatCount(courtCount, "court"), badge)}
-      onPress={() => onPress({ lat, lng })}
+      onPress={() => onPress({ lat, lng }, expandedLngSpan)}
     >
       <ClusterPin courtCount={courtCount} {...badge} />
     </MapMarker>
