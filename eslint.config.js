@@ -46,6 +46,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
     rules: {
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      curly: ["error", "multi-line"],
       "no-nested-ternary": "error",
       "no-shadow": "error",
       "prefer-const": "error",

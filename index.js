@@ -8,8 +8,9 @@ import { createFirebaseClient } from "./services/firebaseClient.js";
 import { createPhonePersistence } from "./services/sessionPersistence.js";
 
 function createRootElement() {
-  if (missingVariableNames.length > 0)
+  if (missingVariableNames.length > 0) {
     return <MissingConfigurationScreen variableNames={missingVariableNames} />;
+  }
 
   const adapters = createPhoneAdapters(configuration);
   const client = createFirebaseClient({

@@ -72,7 +72,8 @@ export function seedResult(gameId, result) {
 
 export function seedFollows(followerId, followeeIds) {
   const batch = firestore.batch();
-  for (const followeeId of followeeIds)
+  for (const followeeId of followeeIds) {
     writeFollow(batch, { followerId, followeeId, createdAtMs: Date.now() });
+  }
   return batch.commit();
 }

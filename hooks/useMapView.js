@@ -21,8 +21,9 @@ export function useMapView() {
   const { region, area } = useCacheStore((state) => state.mapViews[MAP_VIEW_ID]) ?? {};
 
   const moveMap = useCallback((nextRegion, areaLabel) => {
-    if (areaLabel)
+    if (areaLabel) {
       storeMapView({ area: { label: areaLabel, lat: nextRegion.lat, lng: nextRegion.lng } });
+    }
     if (mapRef.current) mapRef.current.showRegion(nextRegion);
     else storeMapView({ region: nextRegion });
   }, []);

@@ -14,8 +14,9 @@ export function useJoinButton(game) {
   async function joinGame(allowWaitlist) {
     const { state } = await gameService.joinGame(game.id, { allowWaitlist });
     haptics.playSuccess();
-    if (state === "waitlisted")
+    if (state === "waitlisted") {
       showSuccess("You're on the waitlist", "We'll tell you if a spot opens up.");
+    }
   }
 
   const joinWaitlist = useAction(() => joinGame(true));

@@ -38,8 +38,9 @@ export function useUserLocation(moveMap) {
         const userPosition = await location.getPosition();
         useSessionStore.setState({ userPosition });
         setStatus("available");
-        if (shouldCenterRef.current)
+        if (shouldCenterRef.current) {
           moveMap(createRegion(userPosition, NEIGHBOURHOOD_SPAN), "Near you");
+        }
         shouldCenterRef.current = false;
       } catch {
         setStatus(keepAvailableStatus);

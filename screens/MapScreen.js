@@ -61,8 +61,9 @@ export default function MapScreen() {
 }
 
 function formatTitle({ summaries, games, hasLoaded }, currentTimeMs) {
-  if (summaries)
+  if (summaries) {
     return formatCount(getSum(summaries.map((summary) => summary.courtCount)), "court");
+  }
   const { isToday, gameCount } = getGameBadge(games, currentTimeMs);
   if (gameCount > 0) return `${formatCount(gameCount, "game")} ${isToday ? "today" : "ahead"}`;
   return hasLoaded ? "No games yet" : "Find a game";

@@ -21,8 +21,9 @@ import { useUserId } from "../stores/sessionStore.js";
 
 export default function PlayerScreen({ route }) {
   const resource = useLivePlayer(route.params.userId);
-  if (isActivePlayer(resource.data))
+  if (isActivePlayer(resource.data)) {
     return <PlayerProfile key={resource.data.id} player={resource.data} />;
+  }
   return (
     <PlaceholderScreen resource={resource.data ? { data: null } : resource} subject="Player" />
   );

@@ -109,8 +109,9 @@ function WinnerOption({ game, winner, isSelected, onPress }) {
 }
 
 function describeConsequences(game, noShows) {
-  if (!isGameCounted(game))
+  if (!isGameCounted(game)) {
     return "A team has only guests, so no ratings change. This can't be undone.";
+  }
   const names = formatList(noShows.map((player) => player.displayName));
   const noShowSentence =
     noShows.length > 0 ? ` ${names} didn't show up and will lose ${NO_SHOW_PENALTY} rating.` : "";

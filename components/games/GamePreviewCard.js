@@ -17,8 +17,9 @@ export default function GamePreviewCard({ shareCode }) {
   const clock = useClock();
   const request = useRequest(useServices().gameService.getGamePreview, shareCode);
   const { data: preview, error } = request;
-  if (error && !isRetryableError(error))
+  if (error && !isRetryableError(error)) {
     return <Banner isWarning icon="search" message={getErrorMessage(error)} />;
+  }
   if (!preview) return <PendingState resource={request} skeleton={[200]} />;
 
   const start = { startAtMs: Date.parse(preview.startAt), timeZone: preview.timeZone };

@@ -90,10 +90,12 @@ function CarouselPlaceholder({ content, height, hasLogo }) {
 }
 
 function getPlaceholderText({ summaries, hasLoaded, error }, isOnline) {
-  if (summaries)
+  if (summaries) {
     return { title: "Zoom in to see courts", message: "Tap a number on the map to look closer." };
-  if (!isOnline || error)
+  }
+  if (!isOnline || error) {
     return { title: "No courts saved here", message: "They'll load when the connection is back." };
+  }
   return hasLoaded
     ? { title: "Put your court on the map", message: "Nobody has added one around here yet." }
     : null;

@@ -65,8 +65,9 @@ export default function MapSearchResults({ text, onCitySelect, onClose }) {
 }
 
 function PendingCitiesRow({ cities }) {
-  if (!useIsOnline())
+  if (!useIsOnline()) {
     return <ListRow icon="cloud-offline-outline" title="Reconnect to search cities" />;
+  }
   if (cities.error) {
     return (
       <ListRow

@@ -69,8 +69,9 @@ async function seedDemoGame({ start, winner, isCancelled, ...fields }, ageMs) {
   if (isCancelled) writeCancellation(batch, game, { callerId: game.organiserId, currentTimeMs });
   await batch.commit();
 
-  if (winner !== undefined)
+  if (winner !== undefined) {
     await seedResult(game.id, { winner, finishedAtMs: startAtMs + HOUR_MS });
+  }
 }
 
 function getStartTimeMs({ minuteOffset, dayOffset, hour }, timeZone) {

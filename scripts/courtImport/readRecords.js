@@ -82,11 +82,12 @@ function parseElement(element, nodeById) {
 /** Overpass gives a way's position differently for `out center`, `out bb`, `out geom` and `out body`. */
 function getElementPoints({ center, bounds, geometry, nodes, lat, lon }, nodeById) {
   if (center) return [center];
-  if (bounds)
+  if (bounds) {
     return [
       { lat: bounds.minlat, lon: bounds.minlon },
       { lat: bounds.maxlat, lon: bounds.maxlon },
     ];
+  }
   if (Array.isArray(geometry)) return geometry;
   if (Array.isArray(nodes)) return nodes.map((nodeId) => nodeById.get(nodeId));
   return [{ lat, lon }];

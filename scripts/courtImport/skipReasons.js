@@ -14,8 +14,9 @@ export function splitTag(tagValue = "") {
 export function getSkipReason({ lat, lng, tags, isOutlineNode }) {
   if (isOutlineNode) return "only a corner of another record's outline";
   if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) return "no valid WGS 84 position";
-  if (splitTag(tags.access).some((value) => CLOSED_ACCESS_VALUES.includes(value)))
+  if (splitTag(tags.access).some((value) => CLOSED_ACCESS_VALUES.includes(value))) {
     return "tagged as private";
+  }
 
   const sports = splitTag(tags.sport);
   if (sports.length > 0 && !sports.some((sport) => BASKETBALL_VALUES.includes(sport))) {

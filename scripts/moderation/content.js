@@ -15,9 +15,9 @@ export async function removeGame(gameId) {
     const storedGame = await readGame(transaction, gameId);
     const guests = storedGame.guests.map((guest) => ({ ...guest, name: "Guest" }));
     const game = { ...storedGame, note: null, guests };
-    if (isGameActive(game, currentTimeMs))
+    if (isGameActive(game, currentTimeMs)) {
       writeCancellation(transaction, game, { callerId: null, currentTimeMs });
-    else writeGame(transaction, storedGame, game, currentTimeMs);
+    } else writeGame(transaction, storedGame, game, currentTimeMs);
   });
   await resolveReports(gameId);
   return `Removed game ${gameId}`;

@@ -29,7 +29,7 @@ test.each([
   expect(onRegionChange).toHaveBeenCalledWith({ lat: 1, lng: -179, latSpan: 2, lngSpan: 4 });
 });
 
-test("holds a move until the native map is ready", () => {
+test("defers showRegion until the native map is ready", () => {
   const animateToRegion = jest.spyOn(MapView.prototype, "animateToRegion").mockReturnValue();
   const ref = createRef();
   const map = renderMap({ ref });

@@ -8,7 +8,8 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 
-test("crops a wide photo to its centre and resizes it to 256 pixels", async () => {
+/** Makes the system picker return a 4000×3000 photo. Returns the mock that manipulates it. */
+function mockLandscapePhoto() {
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: "file:///photo.heic", width: 4000, height: 3000 }],
   });
@@ -18,16 +19,23 @@ test("crops a wide photo to its centre and resizes it to 256 pixels", async () =
     renderAsync: async () => ({ saveAsync: async () => ({ base64: "photo" }) }),
   };
   ImageManipulator.manipulate.mockReturnValue(context);
+  return context;
+}
+
+test("crops a landscape photo to its central square", async () => {
+  const { crop } = mockLandscapePhoto();
 
   await photoPicker.choosePhoto();
 
-  expect(context.crop).toHaveBeenCalledWith({
-    originX: 500,
-    originY: 0,
-    width: 3000,
-    height: 3000,
-  });
-  expect(context.resize).toHaveBeenCalledWith({ width: 256, height: 256 });
+  expect(crop).toHaveBeenCalledWith({ originX: 500, originY: 0, width: 3000, height: 3000 });
+});
+
+test("resizes a photo to 256 pixels", async () => {
+  const { resize } = mockLandscapePhoto();
+
+  await photoPicker.choosePhoto();
+
+  expect(resize).toHaveBeenCalledWith({ width: 256, height: 256 });
 });
 
 test("gives null when the player cancels", async () => {

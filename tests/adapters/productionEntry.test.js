@@ -6,8 +6,9 @@ import { Linking } from "react-native";
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 
 test("starts at Sign-in with the variables of .env.example set", async () => {
-  for (const [name] of readFileSync(".env.example", "utf8").matchAll(/^EXPO_\w+/gm))
+  for (const [name] of readFileSync(".env.example", "utf8").matchAll(/^EXPO_\w+/gm)) {
     process.env[name] = "example";
+  }
   Linking.getInitialURL.mockResolvedValue(null);
   require("../../index.js");
   const [RootComponent] = registerRootComponent.mock.lastCall;

@@ -22,21 +22,21 @@ afterAll(async () => {
   if (fixture) await releaseListeners((await fetchGame(fixture.gameId)).playerIds);
 });
 
-test("in the dev entry, an organiser sees a newcomer join from the game's link", async () => {
+test("in the dev entry, an organiser sees a new player join from the game's link", async () => {
   const { game, organiser } = fixture;
   const displayName = createUniqueId();
-  const [first, second] = await Promise.all(
+  const [organiserPreview, newPlayerPreview] = await Promise.all(
     [1, 2].map(() => openPreview(browser, { path: `/g/${game.shareCode}` })),
   );
-  await first.signInByEmail(organiser.email);
-  await first.waitForText("Players 1/8");
+  await organiserPreview.signInByEmail(organiser.email);
+  await organiserPreview.waitForText("Players 1/8");
 
-  await second.signInByEmail(createUniqueEmail());
-  await second.fillField("Display name", displayName);
-  await second.tapControl("Save profile");
-  await second.tapControl("Join");
+  await newPlayerPreview.signInByEmail(createUniqueEmail());
+  await newPlayerPreview.fillField("Display name", displayName);
+  await newPlayerPreview.tapControl("Save profile");
+  await newPlayerPreview.tapControl("Join");
 
-  await first.waitForText(displayName);
-  expect(await first.page.getByText("Players 2/8").isVisible()).toBe(true);
-  expect([...first.pageErrors, ...second.pageErrors]).toEqual([]);
+  await organiserPreview.waitForText(displayName);
+  expect(await organiserPreview.page.getByText("Players 2/8").isVisible()).toBe(true);
+  expect([...organiserPreview.pageErrors, ...newPlayerPreview.pageErrors]).toEqual([]);
 });

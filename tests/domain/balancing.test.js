@@ -111,19 +111,23 @@ describe("reshuffleTeams", () => {
   function listShownTeams(ratings, reshuffleCount) {
     const { teams, ratingById } = balanceRatings(ratings, 5);
     const states = [{ teams, shownKeys: [] }];
-    while (states.length <= reshuffleCount)
+    while (states.length <= reshuffleCount) {
       states.push(reshuffleTeams({ ...states.at(-1), ratingById }));
+    }
     return states.map((state) => state.teams);
   }
 
-  test("shows splits from the fairest on, and wraps around", () => {
-    const shownTeams = listShownTeams([1300, 1200, 1100, 1000], 3);
+  test("shows splits in ascending order of gap", () => {
+    const shownTeams = listShownTeams([1300, 1200, 1100, 1000], 2);
     expect(shownTeams.map((teams) => teams.A)).toEqual([
       ["p0", "p3"],
       ["p0", "p2"],
       ["p0", "p1"],
-      ["p0", "p3"],
     ]);
+  });
+
+  test("wraps around to the first split after the last", () => {
+    expect(listShownTeams([1300, 1200, 1100, 1000], 3).at(-1).A).toEqual(["p0", "p3"]);
   });
 
   test("shows all 126 splits of a 5v5 before repeating one", () => {

@@ -6,7 +6,6 @@ import {
   validateCapacity,
   validateStartTime,
 } from "../../functions/domain/gameSettings.js";
-import { hasScheduleConflict } from "../../functions/domain/schedule.js";
 import { getRuleOutcome } from "../support/ruleErrors.js";
 
 test.each([
@@ -39,16 +38,6 @@ test.each([
   [30 * DAY_MS + 1, "start_too_late"],
 ])("validates a start %i ms ahead as %s", (startAtMs, expectedOutcome) => {
   expect(getRuleOutcome(() => validateStartTime(startAtMs, 0))).toBe(expectedOutcome);
-});
-
-test.each([
-  [119, true],
-  [-119, true],
-  [120, false],
-  [-120, false],
-])("decides the conflict of starts %i minutes apart", (minuteCount, expected) => {
-  const schedule = [{ gameId: "other", startAtMs: minuteCount * MINUTE_MS }];
-  expect(hasScheduleConflict(schedule, { id: "new", startAtMs: 0 })).toBe(expected);
 });
 
 describe("parseNote", () => {

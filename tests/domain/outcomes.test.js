@@ -4,9 +4,9 @@ import { isNoShow } from "../../functions/domain/outcomes.js";
 const START_MS = Date.UTC(2027, 0, 12, 19);
 
 test.each([
-  ["had a fair chance to come", {}, true],
+  ["is joined and on no team", {}, true],
   ["is on a team", { participation: { state: "present" } }, false],
-  ["could still come, because the game has not started", { resultAtMs: START_MS - 1 }, false],
+  ["is on no team before the start", { resultAtMs: START_MS - 1 }, false],
   ["joined after the lock", { participation: { joinedAtMs: START_MS } }, false],
   [
     "was promoted 2 h before the start",
@@ -37,7 +37,12 @@ test.each([
       movedAtMs: null,
       ...game,
     };
-    const absentee = { state: "joined", joinedAtMs: 0, promotedAtMs: null, ...participation };
-    expect(isNoShow(lockedGame, absentee, resultAtMs)).toBe(expected);
+    const joinedParticipation = {
+      state: "joined",
+      joinedAtMs: 0,
+      promotedAtMs: null,
+      ...participation,
+    };
+    expect(isNoShow(lockedGame, joinedParticipation, resultAtMs)).toBe(expected);
   },
 );

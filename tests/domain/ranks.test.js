@@ -1,7 +1,7 @@
 import { DAY_MS } from "../../functions/domain/durations.js";
 import { getRankPoints, getRankProgress, recalculateRank } from "../../functions/domain/ranks.js";
 
-const NOW_MS = Date.UTC(2027, 0, 9);
+const CURRENT_TIME_MS = Date.UTC(2027, 0, 9);
 
 function buildPlayer({ points, gamesPlayed = 0, respectCount = 0, ...fields }) {
   const rating = 1000 + points - 5 * respectCount - 2 * gamesPlayed;
@@ -31,16 +31,16 @@ test.each([
 ])(
   "ranks %d points, %i games and %i respects as %s",
   (points, gamesPlayed, respectCount, expectedRank) => {
-    expect(recalculateRank(buildPlayer({ points, gamesPlayed, respectCount }), NOW_MS).rank).toBe(
-      expectedRank,
-    );
+    expect(
+      recalculateRank(buildPlayer({ points, gamesPlayed, respectCount }), CURRENT_TIME_MS).rank,
+    ).toBe(expectedRank);
   },
 );
 
 test("demotes by one tier at a time", () => {
-  expect(recalculateRank(buildPlayer({ points: 0, rank: "Legend" }), NOW_MS)).toEqual({
+  expect(recalculateRank(buildPlayer({ points: 0, rank: "Legend" }), CURRENT_TIME_MS)).toEqual({
     rank: "Crack",
-    demotedAtMs: NOW_MS,
+    demotedAtMs: CURRENT_TIME_MS,
   });
 });
 
@@ -48,15 +48,19 @@ test.each([
   [30 * DAY_MS - 1, "Crack"],
   [30 * DAY_MS, "Starter"],
 ])("ranks a Crack with no points, demoted %i ms ago, as %s", (elapsedMs, expectedRank) => {
-  const player = buildPlayer({ points: 0, rank: "Crack", demotedAtMs: NOW_MS - elapsedMs });
-  expect(recalculateRank(player, NOW_MS).rank).toBe(expectedRank);
+  const player = buildPlayer({
+    points: 0,
+    rank: "Crack",
+    demotedAtMs: CURRENT_TIME_MS - elapsedMs,
+  });
+  expect(recalculateRank(player, CURRENT_TIME_MS).rank).toBe(expectedRank);
 });
 
-test("remembers the last demotion through a promotion", () => {
-  const player = buildPlayer({ points: 100, demotedAtMs: NOW_MS - DAY_MS });
-  expect(recalculateRank(player, NOW_MS)).toEqual({
+test("keeps demotedAtMs through a promotion", () => {
+  const player = buildPlayer({ points: 100, demotedAtMs: CURRENT_TIME_MS - DAY_MS });
+  expect(recalculateRank(player, CURRENT_TIME_MS)).toEqual({
     rank: "Starter",
-    demotedAtMs: NOW_MS - DAY_MS,
+    demotedAtMs: CURRENT_TIME_MS - DAY_MS,
   });
 });
 

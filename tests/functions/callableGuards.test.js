@@ -1,5 +1,6 @@
 import { collections } from "../../functions/common/database.js";
 import { HOUR_MS } from "../../functions/domain/durations.js";
+import { omitItems } from "../../functions/domain/lists.js";
 import { callFunction, getOutcome } from "../support/callables.js";
 import { MUTATION_SCENARIOS } from "../support/callScenarios.js";
 import { createAccount, createPlayer, createUniqueId } from "../support/players.js";
@@ -15,39 +16,32 @@ const INPUT_BY_OTHER_CALLABLE = {
   getFallbackCity: { timeZone: "Europe/Madrid" },
   deleteAccount: { appleAuthorizationCode: "code" },
 };
+const CALLABLE_NAMES = Object.keys({ ...MUTATION_SCENARIOS, ...INPUT_BY_OTHER_CALLABLE });
 
-describe.each([...new Set([...MUTATION_NAMES, ...Object.keys(INPUT_BY_OTHER_CALLABLE)])])(
-  "%s",
-  (name) => {
-    let scenario;
-    beforeAll(async () => {
-      const input = INPUT_BY_OTHER_CALLABLE[name];
-      scenario = input ? { caller: await createPlayer(), input } : await MUTATION_SCENARIOS[name]();
-    });
+/** Calls `name` once per matching input field, with `value` in that field. Returns the distinct outcomes. */
+async function getOutcomesForValue(name, value, fieldPattern = /./) {
+  const { caller, input } = INPUT_BY_OTHER_CALLABLE[name]
+    ? { caller: await createPlayer(), input: INPUT_BY_OTHER_CALLABLE[name] }
+    : await MUTATION_SCENARIOS[name]();
+  const outcomes = new Set();
+  for (const fieldName of Object.keys(input).filter((key) => fieldPattern.test(key))) {
+    outcomes.add(await getOutcome(caller.callFunction(name, { ...input, [fieldName]: value })));
+  }
+  return [...outcomes];
+}
 
-    /** Returns the fields that are not refused as invalid_argument when set to `value`. */
-    async function findUnguardedFields(value, fieldPattern = /./) {
-      const unguardedFields = [];
-      for (const fieldName of Object.keys(scenario.input).filter((key) => fieldPattern.test(key))) {
-        const outcome = await getOutcome(
-          scenario.caller.callFunction(name, { ...scenario.input, [fieldName]: value }),
-        );
-        if (outcome !== "invalid_argument") unguardedFields.push({ fieldName, outcome });
-      }
-      return unguardedFields;
-    }
+test.each(CALLABLE_NAMES)("%s refuses a wrong type in each field", async (name) => {
+  expect(await getOutcomesForValue(name, [[true]])).toEqual(["invalid_argument"]);
+});
 
-    test("refuses a wrong type in each field", async () => {
-      expect(await findUnguardedFields([[true]])).toEqual([]);
-    });
+test.each(CALLABLE_NAMES)("%s refuses an oversized value in each field", async (name) => {
+  expect(await getOutcomesForValue(name, "n".repeat(100_000))).toEqual(["invalid_argument"]);
+});
 
-    test("refuses an oversized value in each field", async () => {
-      expect(await findUnguardedFields("n".repeat(100_000))).toEqual([]);
-    });
-
-    test("refuses a slash in each id", async () => {
-      expect(await findUnguardedFields("games/other", /Id$/)).toEqual([]);
-    });
+test.each(omitItems(MUTATION_NAMES, ["saveProfile", "deleteAccount"]))(
+  "%s refuses a slash in each id",
+  async (name) => {
+    expect(await getOutcomesForValue(name, "games/other", /Id$/)).toEqual(["invalid_argument"]);
   },
 );
 
@@ -58,7 +52,7 @@ test.each([...MUTATION_NAMES, "searchCities", "getFallbackCity"])(
   },
 );
 
-test.each(MUTATION_NAMES.filter((name) => name !== "deleteAccount"))(
+test.each(omitItems(MUTATION_NAMES, ["deleteAccount"]))(
   "%s refuses a deleted account",
   async (name) => {
     const player = await createPlayer({ deletedAtMs: Date.now() });
@@ -88,11 +82,11 @@ test.each([
   ["recordResult", "not_organiser"],
   ["checkInPlayer", "not_participant"],
   ["giveRespect", "not_present"],
-])("%s refuses a stranger with %s", async (name, expectedReason) => {
+])("%s refuses an unrelated player with %s", async (name, expectedReason) => {
   const { input } = await MUTATION_SCENARIOS[name]();
-  const stranger = await createPlayer();
+  const nonMember = await createPlayer();
 
-  expect(await getOutcome(stranger.callFunction(name, input))).toBe(expectedReason);
+  expect(await getOutcome(nonMember.callFunction(name, input))).toBe(expectedReason);
 });
 
 describe.each([

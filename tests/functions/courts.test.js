@@ -14,21 +14,24 @@ function getCourtInput(fields) {
 }
 
 describe("createCourt", () => {
-  test("stores the court with its time zone and leaves unknown facts empty", async () => {
+  test.each([
+    ["a name without extra spaces", { name: " Mill  Street " }, { name: "Mill Street" }],
+    ["the position's time zone", { lat: 40.73, lng: -73.99 }, { timeZone: "America/New_York" }],
+    ["null for blank and omitted fields", { address: " " }, { address: null, surface: null }],
+  ])("stores %s", async (_, fields, expectedFields) => {
     const player = await createPlayer();
 
-    const { courtId } = await player.callFunction(
-      "createCourt",
-      getCourtInput({ name: " Mill  Street ", lat: 40.73, lng: -73.99, address: " " }),
-    );
+    const { courtId } = await player.callFunction("createCourt", getCourtInput(fields));
 
-    expect(await fetchCourt(courtId)).toMatchObject({
-      name: "Mill Street",
-      timeZone: "America/New_York",
-      address: null,
-      surface: null,
-      createdBy: player.id,
-    });
+    expect(await fetchCourt(courtId)).toMatchObject(expectedFields);
+  });
+
+  test("makes the caller the court's creator", async () => {
+    const player = await createPlayer();
+
+    const { courtId } = await player.callFunction("createCourt", getCourtInput());
+
+    expect((await fetchCourt(courtId)).createdBy).toBe(player.id);
   });
 
   test.each([

@@ -1,19 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../functions/domain/durations.js";
 import { getOutcome } from "../support/callables.js";
-import {
-  fetchActivityTypes,
-  fetchGame,
-  fetchMatches,
-  fetchNotifications,
-} from "../support/documents.js";
-import {
-  createCourt,
-  createFinishedGame,
-  createFullGame,
-  createGame,
-  getIsoTime,
-} from "../support/games.js";
-import { createPlayer, createUniqueId, getIds } from "../support/players.js";
+import { fetchActivityTypes, fetchGame } from "../support/documents.js";
+import { createCourt, createGame, getIsoTime } from "../support/games.js";
+import { createPlayer, createUniqueId } from "../support/players.js";
 
 async function callCreateGame(player, fields) {
   const court = await createCourt();
@@ -26,88 +15,42 @@ async function callCreateGame(player, fields) {
   });
 }
 
-describe("createGame", () => {
-  test("creates an open game with the default capacity that its organiser has joined", async () => {
-    const organiser = await createPlayer();
+test("creates an open game with the default capacity that its organiser has joined", async () => {
+  const organiser = await createPlayer();
 
-    const { gameId, shareCode } = await callCreateGame(organiser);
+  const { gameId, shareCode } = await callCreateGame(organiser);
 
-    expect(await fetchGame(gameId)).toMatchObject({
-      status: "open",
-      capacity: 10,
-      shareCode,
-      organiserId: organiser.id,
-      playerIds: [organiser.id],
-    });
-  });
-
-  test("writes only the game_created activity", async () => {
-    const organiser = await createPlayer();
-
-    await callCreateGame(organiser);
-
-    expect(await fetchActivityTypes(organiser)).toEqual(["game_created"]);
-  });
-
-  test("refuses a start that conflicts with the organiser's other game", async () => {
-    const { organiser } = await createGame({ startOffsetMs: DAY_MS + HOUR_MS });
-
-    expect(await getOutcome(callCreateGame(organiser))).toBe("schedule_conflict");
-  });
-
-  test.each([
-    ["a start in 5 minutes", { startAt: getIsoTime(5 * MINUTE_MS) }, "start_too_soon"],
-    ["a start in 31 days", { startAt: getIsoTime(31 * DAY_MS) }, "start_too_late"],
-    ["a start without a time zone", { startAt: "2027-01-12T19:00:00" }, "invalid_argument"],
-    ["a capacity below two teams", { capacity: 7 }, "capacity_out_of_range"],
-    ["a note of 201 characters", { note: "n".repeat(201) }, "note_too_long"],
-    ["an offensive note", { note: "no assholes" }, "offensive_text"],
-    ["an unknown court", { courtId: "missing" }, "court_not_found"],
-  ])("refuses %s", async (_, fields, expectedReason) => {
-    expect(await getOutcome(callCreateGame(await createPlayer(), fields))).toBe(expectedReason);
+  expect(await fetchGame(gameId)).toMatchObject({
+    status: "open",
+    capacity: 10,
+    shareCode,
+    organiserId: organiser.id,
+    playerIds: [organiser.id],
   });
 });
 
-describe("repeatGame", () => {
-  function repeatGame({ organiser, gameId }) {
-    return organiser.callFunction("repeatGame", { gameId, requestId: createUniqueId() });
-  }
+test("writes only the game_created activity", async () => {
+  const organiser = await createPlayer();
 
-  test("creates the same game a week later with only the organiser joined", async () => {
-    const source = await createFinishedGame({ format: "5v5", capacity: 14, note: "Bring a ball" });
+  await callCreateGame(organiser);
 
-    const { gameId } = await repeatGame(source);
+  expect(await fetchActivityTypes(organiser)).toEqual(["game_created"]);
+});
 
-    expect(await fetchGame(gameId)).toMatchObject({
-      courtId: source.court.id,
-      startAtMs: Math.floor(source.game.startAtMs / MINUTE_MS) * MINUTE_MS + 7 * DAY_MS,
-      format: "5v5",
-      capacity: 14,
-      note: "Bring a ball",
-      playerIds: [source.organiser.id],
-    });
-  });
+test("refuses a start that conflicts with the organiser's other game", async () => {
+  const { organiser } = await createGame({ startOffsetMs: DAY_MS + HOUR_MS });
 
-  test("invites the roster, the waitlist and a player who dropped out", async () => {
-    const source = await createFullGame({ waitlistCount: 2 });
-    await source.players[1].callFunction("leaveGame", { gameId: source.gameId });
+  expect(await getOutcome(callCreateGame(organiser))).toBe("schedule_conflict");
+});
 
-    const { gameId } = await repeatGame(source);
-
-    const invitedIds = (await fetchMatches("notifications", "gameId", gameId)).map(
-      ({ userId }) => userId,
-    );
-    expect(invitedIds.sort()).toEqual(
-      getIds([...source.players.slice(1), ...source.waitlist]).sort(),
-    );
-  });
-
-  test("does not invite a player whom the organiser blocked", async () => {
-    const source = await createGame({ playerCount: 2 });
-    await source.organiser.callFunction("blockPlayer", { userId: source.players[1].id });
-
-    await repeatGame(source);
-
-    expect(await fetchNotifications(source.players[1], "game_invitation")).toEqual([]);
-  });
+test.each([
+  ["a start in 5 minutes", { startAt: getIsoTime(5 * MINUTE_MS) }, "start_too_soon"],
+  ["a start in 31 days", { startAt: getIsoTime(31 * DAY_MS) }, "start_too_late"],
+  ["a start without a time zone", { startAt: "2027-01-12T19:00:00" }, "invalid_argument"],
+  ["a capacity below two teams", { capacity: 7 }, "capacity_out_of_range"],
+  ["a note of 201 characters", { note: "n".repeat(201) }, "note_too_long"],
+  ["an offensive note", { note: "no assholes" }, "offensive_text"],
+  ["an unknown court", { courtId: "missing" }, "court_not_found"],
+])("refuses %s", async (_, fields, expectedReason) => {
+  expect(await getOutcome(callCreateGame(await createPlayer(), fields))).toBe(expectedReason);
 });

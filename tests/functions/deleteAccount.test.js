@@ -22,19 +22,19 @@ async function countAuthUsers(player) {
 }
 
 test("leaves no document with the player's name, photo or address", async () => {
-  const [player, friend] = await createPlayers(2);
+  const [player, otherPlayer] = await createPlayers(2);
   await player.callFunction("saveProfile", { ...player, photoBase64: createJpegBase64() });
   const { photoId } = await fetchProfile(player);
   await createFinishedGame({
-    players: [player, friend],
+    players: [player, otherPlayer],
     teamSizes: [1, 1, 0],
     note: `Ask for ${player.displayName}`,
   });
-  await player.callFunction("followPlayer", { userId: friend.id });
+  await player.callFunction("followPlayer", { userId: otherPlayer.id });
   await player.callFunction("createReport", {
     requestId: "first",
     targetType: "player",
-    targetId: friend.id,
+    targetId: otherPlayer.id,
     reason: "other",
     comment: player.email,
   });
@@ -60,23 +60,23 @@ test.each(["activities", "notifications", "deviceTokens"])(
 );
 
 test("removes follows in both directions", async () => {
-  const [player, friend] = await createPlayers(2);
-  await seedFollows(player.id, [friend.id]);
-  await seedFollows(friend.id, [player.id]);
+  const [player, otherPlayer] = await createPlayers(2);
+  await seedFollows(player.id, [otherPlayer.id]);
+  await seedFollows(otherPlayer.id, [player.id]);
 
   await player.callFunction("deleteAccount");
 
-  expect(await fetchProfile(friend)).toMatchObject({ followerCount: 0, followingCount: 0 });
+  expect(await fetchProfile(otherPlayer)).toMatchObject({ followerCount: 0, followingCount: 0 });
 });
 
 test("releases the name", async () => {
-  const [player, other] = await createPlayers(2);
+  const [player, otherPlayer] = await createPlayers(2);
 
   await player.callFunction("deleteAccount");
 
   expect(
     await getOutcome(
-      other.callFunction("saveProfile", { displayName: player.displayName, selfLevel: 3 }),
+      otherPlayer.callFunction("saveProfile", { displayName: player.displayName, selfLevel: 3 }),
     ),
   ).toBe("accepted");
 });
@@ -105,7 +105,7 @@ test("unlocks teams that hold the player", async () => {
   expect(await fetchGame(gameId)).toMatchObject({ status: "open", teams: null });
 });
 
-test("keeps a past game whole, with the player as Former player", async () => {
+test("leaves a finished game and its participations unchanged", async () => {
   const { gameId, players } = await createFinishedGame();
   const fetchHistory = () =>
     Promise.all([fetchGame(gameId), fetchMatches("participations", "gameId", gameId)]);
@@ -114,7 +114,14 @@ test("keeps a past game whole, with the player as Former player", async () => {
   await players[1].callFunction("deleteAccount");
 
   expect(await fetchHistory()).toEqual(history);
-  expect((await fetchProfile(players[1])).displayName).toBe("Former player");
+});
+
+test("renames the player to Former player", async () => {
+  const player = await createPlayer();
+
+  await player.callFunction("deleteAccount");
+
+  expect((await fetchProfile(player)).displayName).toBe("Former player");
 });
 
 test("stops the unexpired token from reading", async () => {
@@ -141,7 +148,7 @@ test("stops the unexpired token of an account without a profile from creating on
   ).toBe("account_deleted");
 });
 
-test("completes on a retry after failing halfway", async () => {
+test("completes on a retry after a partial failure", async () => {
   const { gameId, players } = await createGame({ playerCount: 2 });
   await collections.games.doc(gameId).update({ checkedInIds: null });
   expect(await getOutcome(players[1].callFunction("deleteAccount"))).toBe("INTERNAL");

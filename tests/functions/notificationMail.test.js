@@ -6,9 +6,9 @@ import {
 } from "../../dev/backend/mailInbox.js";
 import { runScheduledFunction } from "../../dev/backend/startBackend.js";
 import { waitUntil } from "../../dev/backend/waitUntil.js";
-import { collections, fetchDocument } from "../../functions/common/database.js";
+import { collections } from "../../functions/common/database.js";
 import { DAY_MS, MINUTE_MS } from "../../functions/domain/durations.js";
-import { fetchNotifications } from "../support/documents.js";
+import { fetchNotifications, fetchPreferences } from "../support/documents.js";
 import {
   createCourt,
   createFullGame,
@@ -39,10 +39,6 @@ async function fetchUnsubscribeUrl(player) {
   await cancelGameOf(player);
   const { text } = await waitForMail(player.email, "Game cancelled");
   return text.match(/\S+\/unsubscribe\/\S+/)[0];
-}
-
-function fetchPreferences(player) {
-  return fetchDocument(collections.preferences.doc(player.id));
 }
 
 test("mails a cancellation with the game's link", async () => {
@@ -162,8 +158,8 @@ describe("the unsubscribe link", () => {
   });
 
   test("does not work for another player", async () => {
-    const [player, other] = await createPlayers(2);
-    const url = (await fetchUnsubscribeUrl(player)).replace(player.id, other.id);
+    const [player, otherPlayer] = await createPlayers(2);
+    const url = (await fetchUnsubscribeUrl(player)).replace(player.id, otherPlayer.id);
 
     expect((await fetch(url, { method: "POST" })).status).toBe(404);
   });

@@ -9,12 +9,20 @@ import {
 import { createGameDayGame, createLockedGame } from "../support/games.js";
 import { createPlayer, createPlayers } from "../support/players.js";
 
-test("moves equal teams by 8 and leaves team C unrated", async () => {
-  const { gameId, organiser, players } = await createLockedGame({ teamSizes: [2, 2, 1] });
+test("changes the ratings of equal teams by 8", async () => {
+  const { gameId, organiser, players } = await createLockedGame({ teamSizes: [2, 2, 0] });
 
   await organiser.callFunction("recordResult", { gameId, winner: "A" });
 
-  expect(await fetchRatings(players)).toEqual([1008, 1008, 992, 992, 1000]);
+  expect(await fetchRatings(players)).toEqual([1008, 1008, 992, 992]);
+});
+
+test("leaves the rating of a player on team C unchanged", async () => {
+  const { gameId, organiser, players } = await createLockedGame({ teamSizes: [1, 1, 1] });
+
+  await organiser.callFunction("recordResult", { gameId, winner: "A" });
+
+  expect(await fetchRatings([players[2]])).toEqual([1000]);
 });
 
 test("counts the game for a player on team C", async () => {
@@ -25,23 +33,40 @@ test("counts the game for a player on team C", async () => {
   expect((await fetchProfile(players[2])).gamesPlayed).toBe(1);
 });
 
-test("takes 10 rating from a no-show, who gets no game", async () => {
-  const { gameId, organiser, players } = await createLockedGame({ absentCount: 1 });
+describe("a joined player on no team", () => {
+  async function recordResultWithAbsence() {
+    const { gameId, organiser, players } = await createLockedGame({ absentCount: 1 });
+    await organiser.callFunction("recordResult", { gameId, winner: "A" });
+    return { gameId, absentPlayer: players[2] };
+  }
 
-  await organiser.callFunction("recordResult", { gameId, winner: "A" });
+  test("becomes a no-show", async () => {
+    const { gameId, absentPlayer } = await recordResultWithAbsence();
 
-  expect(await fetchProfile(players[2])).toMatchObject({ rating: 990, gamesPlayed: 0 });
-  expect((await fetchParticipation(gameId, players[2])).state).toBe("no_show");
+    expect((await fetchParticipation(gameId, absentPlayer)).state).toBe("no_show");
+  });
+
+  test("loses 10 rating", async () => {
+    const { absentPlayer } = await recordResultWithAbsence();
+
+    expect((await fetchProfile(absentPlayer)).rating).toBe(990);
+  });
+
+  test("keeps their game count", async () => {
+    const { absentPlayer } = await recordResultWithAbsence();
+
+    expect((await fetchProfile(absentPlayer)).gamesPlayed).toBe(0);
+  });
 });
 
-test("spares a player who joined after the lock", async () => {
+test("applies no penalty to a player who joined after the lock", async () => {
   const { gameId, organiser } = await createLockedGame();
-  const latecomer = await createPlayer();
-  await latecomer.callFunction("joinGame", { gameId });
+  const latePlayer = await createPlayer();
+  await latePlayer.callFunction("joinGame", { gameId });
 
   await organiser.callFunction("recordResult", { gameId, winner: "A" });
 
-  expect(await fetchRatings([latecomer])).toEqual([1000]);
+  expect(await fetchRatings([latePlayer])).toEqual([1000]);
 });
 
 test("counts a guest in the team's average", async () => {

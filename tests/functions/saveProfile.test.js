@@ -45,9 +45,11 @@ test.each([
 });
 
 test("refuses a name that differs from a taken one only in case and invisible characters", async () => {
-  const [owner, other] = await createPlayers(2);
+  const [owner, otherPlayer] = await createPlayers(2);
 
-  const call = saveProfile(other, { displayName: `\u200D${owner.displayName.toUpperCase()}` });
+  const call = saveProfile(otherPlayer, {
+    displayName: `\u200D${owner.displayName.toUpperCase()}`,
+  });
 
   expect(await getOutcome(call)).toBe("display_name_conflict");
 });
@@ -64,17 +66,19 @@ test("gives a name to one of two simultaneous callers", async () => {
 });
 
 test("releases the old name on a rename", async () => {
-  const [owner, other] = await createPlayers(2);
+  const [owner, otherPlayer] = await createPlayers(2);
   await saveProfile(owner, { displayName: createUniqueId() });
 
-  expect(await getOutcome(saveProfile(other, { displayName: owner.displayName }))).toBe("accepted");
+  expect(await getOutcome(saveProfile(otherPlayer, { displayName: owner.displayName }))).toBe(
+    "accepted",
+  );
 });
 
 test("keeps a name reserved when its owner saves it again", async () => {
-  const [owner, other] = await createPlayers(2);
+  const [owner, otherPlayer] = await createPlayers(2);
   await saveProfile(owner);
 
-  expect(await getOutcome(saveProfile(other, { displayName: owner.displayName }))).toBe(
+  expect(await getOutcome(saveProfile(otherPlayer, { displayName: owner.displayName }))).toBe(
     "display_name_conflict",
   );
 });

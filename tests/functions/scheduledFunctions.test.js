@@ -2,7 +2,13 @@ import { runScheduledFunction } from "../../dev/backend/startBackend.js";
 import { collections } from "../../functions/common/database.js";
 import { deleteDocuments } from "../../functions/common/paging.js";
 import { HOUR_MS, MINUTE_MS } from "../../functions/domain/durations.js";
-import { fetchGame, fetchMatches, fetchNotifications, fetchProfile } from "../support/documents.js";
+import {
+  fetchGame,
+  fetchMatches,
+  fetchNotifications,
+  fetchProfile,
+  fetchRatings,
+} from "../support/documents.js";
 import {
   createFullGame,
   createGame,
@@ -21,8 +27,9 @@ async function createBacklog(options) {
     gameId: corruptGameId,
   } = await createGame({ ...options, startOffsetMs: options.startOffsetMs - MINUTE_MS });
   await collections.games.doc(corruptGameId).update({ playerIds: null, courtId: "corrupt" });
-  for (let index = 0; index < BACKLOG_SIZE; index += 1)
+  for (let index = 0; index < BACKLOG_SIZE; index += 1) {
     await createGame({ ...options, court, players });
+  }
   return { court, organiser: players[0] };
 }
 
@@ -49,16 +56,21 @@ describe("finishOverdueGames", () => {
     expect((await fetchGame(gameId)).status).toBe("open");
   });
 
-  test("counts the game for present players and changes no rating", async () => {
+  test("counts the game only for present players", async () => {
     const { players } = await createLockedGame({ absentCount: 1, startOffsetMs: -4 * HOUR_MS });
 
     await runScheduledFunction("finishOverdueGames");
 
-    expect(await Promise.all(players.map(fetchProfile))).toMatchObject([
-      { rating: 1000, gamesPlayed: 1 },
-      { rating: 1000, gamesPlayed: 1 },
-      { rating: 1000, gamesPlayed: 0 },
-    ]);
+    const profiles = await Promise.all(players.map(fetchProfile));
+    expect(profiles.map((profile) => profile.gamesPlayed)).toEqual([1, 1, 0]);
+  });
+
+  test("changes no rating", async () => {
+    const { players } = await createLockedGame({ absentCount: 1, startOffsetMs: -4 * HOUR_MS });
+
+    await runScheduledFunction("finishOverdueGames");
+
+    expect(await fetchRatings(players)).toEqual([1000, 1000, 1000]);
   });
 
   test("counts nothing when teams were never locked", async () => {

@@ -50,7 +50,7 @@ const OWNER_WRITABLE_PATHS = ["deviceTokens/phone", "preferences/ana"];
 let environment;
 const databaseByCaller = {};
 
-/** `caller` is "owner", "other", "signedOut", "newcomer", "deleted" or "suspended". */
+/** `caller` is "owner", "other", "signedOut", "noProfile", "deleted" or "suspended". */
 function getRef(caller, path) {
   return doc(databaseByCaller[caller], path);
 }
@@ -80,7 +80,7 @@ beforeAll(async () => {
   const userIdByCaller = {
     owner: "ana",
     other: "bo",
-    newcomer: "newcomer",
+    noProfile: "noProfile",
     deleted: "deleted",
     suspended: "suspended",
   };
@@ -115,7 +115,7 @@ describe("reading", () => {
     },
   );
 
-  test.each(ALL_PATHS)("denies a signed-out visitor %s", async (path) => {
+  test.each(ALL_PATHS)("denies a signed-out caller %s", async (path) => {
     await assertFails(getDoc(getRef("signedOut", path)));
   });
 
@@ -130,7 +130,7 @@ describe("reading", () => {
     await assertFails(getDoc(getRef("suspended", path)));
   });
 
-  test.each(["suspended", "newcomer"])("allows a %s account its own profile", async (caller) => {
+  test.each(["suspended", "noProfile"])("allows a %s account its own profile", async (caller) => {
     await assertSucceeds(getDoc(getRef(caller, `users/${caller}`)));
   });
 
@@ -185,7 +185,7 @@ describe("denied writes", () => {
   });
 
   test("denies a new account creating its own profile", async () => {
-    await assertFails(setDoc(getRef("newcomer", "users/newcomer"), { rank: "Legend" }));
+    await assertFails(setDoc(getRef("noProfile", "users/noProfile"), { rank: "Legend" }));
   });
 
   test("denies a suspended account lifting its suspension", async () => {

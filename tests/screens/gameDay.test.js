@@ -1,22 +1,10 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { View } from "react-native";
-import { collections, fetchDocument } from "../../functions/common/database.js";
 import { MINUTE_MS } from "../../functions/domain/durations.js";
-import { launchApp, waitForOfflineCopy } from "../support/app.js";
-import { fetchGame, fetchMatches } from "../support/documents.js";
-import {
-  createFinishedGame,
-  createGame,
-  createGameDayGame,
-  createLockedGame,
-} from "../support/games.js";
-import {
-  fillField,
-  launchAtGame,
-  openTab,
-  performGesture,
-  pressControl,
-} from "../support/interactions.js";
+import { waitForOfflineCopy } from "../support/app.js";
+import { fetchGame } from "../support/documents.js";
+import { createGame, createGameDayGame, createLockedGame } from "../support/games.js";
+import { fillField, launchAtGame, performGesture, pressControl } from "../support/interactions.js";
 import { createPlayer, getIds } from "../support/players.js";
 
 /** Opens Form teams with everyone checked in. Four ratings deal A as the first and the last. */
@@ -139,60 +127,4 @@ test("shows locked teams live to another player", async () => {
 
   await screen.findByText("Teams set");
   expect(await findInTeam("B", players[1])).toBeOnTheScreen();
-});
-
-test("names a no-show in the result's confirmation", async () => {
-  const { game, organiser, players } = await createLockedGame({ absentCount: 1 });
-  await launchAtGame(organiser, game);
-  await pressControl("Record result");
-
-  await pressControl("Draw", "radio");
-  await pressControl("Save result");
-
-  expect(
-    await screen.findByText(new RegExp(`${players[2].displayName} didn't show up`)),
-  ).toBeOnTheScreen();
-});
-
-test("sends a respect with its tag", async () => {
-  const { game, gameId, players } = await createFinishedGame();
-  await launchAtGame(players[0], game);
-  await pressControl("Give respect");
-
-  await pressControl(players[1].displayName, "checkbox");
-  await pressControl("Defense", "radio");
-  await pressControl("Give respect");
-
-  await screen.findByText("Won +8");
-  expect(await fetchMatches("respects", "gameId", gameId)).toMatchObject([
-    { toUserId: players[1].id, tag: "Defense" },
-  ]);
-});
-
-test("shows everything that the next rank needs", async () => {
-  const player = await createPlayer({
-    rank: "Crack",
-    rating: 1150,
-    gamesPlayed: 30,
-    respectCount: 40,
-  });
-  await collections.preferences.doc(player.id).set({ celebratedRank: "Crack" });
-  await launchApp({ player });
-
-  await openTab("Profile");
-
-  expect(await screen.findByText("190 points, 30 games and 60 respects to go")).toBeOnTheScreen();
-});
-
-test("celebrates a rank-up and records that it has", async () => {
-  const player = await createPlayer({ rank: "Starter" });
-
-  await launchApp({ player });
-
-  expect(await screen.findByText("You ranked up")).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await fetchDocument(collections.preferences.doc(player.id))).toMatchObject({
-      celebratedRank: "Starter",
-    }),
-  );
 });

@@ -23,10 +23,17 @@ test("opens a link over another screen, with Back leading to the Map", async () 
   expect(await screen.findByText("Courts nearby")).toBeOnTheScreen();
 });
 
-test("previews a link when signed out, and opens the game unjoined after profile setup", async () => {
+test("previews a linked game when signed out", async () => {
   const { game, court } = await createGame();
+
   await launchApp({ initialUrl: getGameLink(game) });
+
   expect(await screen.findByText(court.name)).toBeOnTheScreen();
+});
+
+test("opens a linked game, unjoined, after sign-in and profile setup", async () => {
+  const { game } = await createGame();
+  await launchApp({ initialUrl: getGameLink(game) });
 
   await signInByEmail(createUniqueEmail());
   await completeProfileSetup();

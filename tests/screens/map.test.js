@@ -44,7 +44,7 @@ describe("pins", () => {
     expect(await screen.findByLabelText(`Pin: ${court.name}`)).toBeOnTheScreen();
   });
 
-  test("give way to counts of every court above 300", async () => {
+  test("are replaced by counts above 300 courts", async () => {
     const { lat, lng } = createUniquePosition();
     const batch = firestore.batch();
     for (let index = 0; index < 320; index += 1) {
@@ -63,8 +63,9 @@ describe("pins", () => {
 
     await launchAtPosition({ lat, lng: 179.999 });
 
-    for (const court of courts)
+    for (const court of courts) {
       expect(await screen.findByLabelText(`Pin: ${court.name}`)).toBeOnTheScreen();
+    }
   });
 });
 

@@ -62,7 +62,7 @@ test("disables respect and says why", async () => {
   expect(screen.getByText("Reconnect to give respect.")).toBeOnTheScreen();
 });
 
-test("catches up by itself on reconnection", async () => {
+test("refreshes the map on reconnection", async () => {
   const { game, players, setOnline } = await restartOffline();
   await screen.findByText("1 game ahead");
   await players[0].callFunction("cancelGame", { gameId: game.id });

@@ -8,8 +8,9 @@ export async function callFunction(name, data = {}, headers = {}) {
     body: JSON.stringify({ data }),
   });
   const { result, error } = await response.json();
-  if (error)
+  if (error) {
     throw Object.assign(new Error(error.message), { status: error.status, ...error.details });
+  }
   return result;
 }
 

@@ -37,3 +37,7 @@ export async function fetchNotifications(player, type) {
 export async function fetchActivityTypes(player) {
   return (await fetchMatches("activities", "userId", player.id)).map((activity) => activity.type);
 }
+
+export function fetchPreferences(player) {
+  return fetchDocument(collections.preferences.doc(player.id));
+}

@@ -12,27 +12,6 @@ function createGuests(guestCount) {
   }));
 }
 
-describe("checkInPlayer", () => {
-  test("sets checkedInAt and leaves the player joined", async () => {
-    const { gameId, organiser } = await createGameDayGame();
-
-    await organiser.callFunction("checkInPlayer", { gameId });
-
-    expect(await fetchParticipation(gameId, organiser)).toMatchObject({
-      state: "joined",
-      checkedInAtMs: expect.any(Number),
-    });
-  });
-
-  test("refuses more than 60 minutes before the start", async () => {
-    const { gameId, organiser } = await createGame({ startOffsetMs: 65 * MINUTE_MS });
-
-    expect(await getOutcome(organiser.callFunction("checkInPlayer", { gameId }))).toBe(
-      "game_day_not_open",
-    );
-  });
-});
-
 describe("lockTeams", () => {
   test("makes only the members of a team present", async () => {
     const { gameId, organiser, players } = await createGameDayGame({ playerCount: 4 });
@@ -66,7 +45,7 @@ describe("lockTeams", () => {
   });
 
   test.each([
-    ["team_member_unknown", (ids) => ({ teams: { A: [ids[0]], B: ["stranger"] } })],
+    ["team_member_unknown", (ids) => ({ teams: { A: [ids[0]], B: ["unknownUser"] } })],
     ["team_member_duplicate", (ids) => ({ teams: { A: [ids[0]], B: [ids[1]], C: [ids[0]] } })],
     ["teams_unequal", (ids) => ({ teams: { A: ids.slice(0, 2), B: [ids[2]] } })],
     ["team_size_invalid", (ids) => ({ teams: { A: ids.slice(0, 4), B: ids.slice(4) } })],

@@ -1,6 +1,3 @@
-import fc from "fast-check";
-import { DateTime } from "luxon";
-import { addLocalDays, convertLocalFields } from "../../functions/domain/localTime.js";
 import {
   formatDay,
   formatShortDay,
@@ -44,38 +41,4 @@ test.each([
   expect(formatTime(Date.parse(`2027-01-12T${time}Z`), "UTC", { uses24HourClock: false })).toBe(
     expectedText,
   );
-});
-
-test("moves a time that daylight saving skips forward", () => {
-  const fields = { year: 2027, month: 3, day: 28, hour: 2, minute: 30 };
-  expect(convertLocalFields(fields, "Europe/Madrid")).toBe(Date.parse("2027-03-28T03:30+02:00"));
-});
-
-test("takes the first occurrence of a time that daylight saving repeats", () => {
-  const fields = { year: 2027, month: 10, day: 31, hour: 2, minute: 30 };
-  expect(convertLocalFields(fields, "Europe/Madrid")).toBe(Date.parse("2027-10-31T02:30+02:00"));
-});
-
-test("adds calendar days as Luxon does", () => {
-  const zoneArbitrary = fc.constantFrom(
-    "Europe/Madrid",
-    "America/Santiago",
-    "Australia/Lord_Howe",
-    "Asia/Kathmandu",
-    "Pacific/Auckland",
-  );
-  const property = fc.property(
-    zoneArbitrary,
-    fc.nat(365 * 48),
-    fc.integer({ min: 1, max: 30 }),
-    (zone, halfHourCount, dayCount) => {
-      const time = DateTime.utc(2027)
-        .plus({ minutes: 30 * halfHourCount })
-        .setZone(zone);
-      expect(addLocalDays(time.toMillis(), dayCount, zone)).toBe(
-        time.plus({ days: dayCount }).toMillis(),
-      );
-    },
-  );
-  fc.assert(property, { seed: 20270109, numRuns: 2000 });
 });

@@ -11,48 +11,49 @@ const COMMAND_COUNT = 70;
 // The first two games conflict. The first has started, so that a result can produce no-shows.
 const START_OFFSETS_MS = [-70 * MINUTE_MS, 20 * MINUTE_MS, 55 * MINUTE_MS];
 
-/** Each command acts on a random `game` and `player`; `number` varies its input. */
+/** Each command acts on a random `game` and `player`; `randomInteger` varies its input. */
 const COMMANDS = {
-  join: ({ game, player }) =>
+  joinGame: ({ game, player }) =>
     player.callFunction("joinGame", { gameId: game.id, allowWaitlist: true }),
-  leave: ({ game, player }) => player.callFunction("leaveGame", { gameId: game.id }),
-  checkIn: ({ game, player }) => player.callFunction("checkInPlayer", { gameId: game.id }),
-  follow: ({ organiser, player }) => player.callFunction("followPlayer", { userId: organiser.id }),
-  resize: ({ game, organiser, number }) =>
-    organiser.callFunction("updateGame", { gameId: game.id, capacity: 6 + (number % 3) }),
-  move: ({ game, organiser, number }) =>
+  leaveGame: ({ game, player }) => player.callFunction("leaveGame", { gameId: game.id }),
+  checkInPlayer: ({ game, player }) => player.callFunction("checkInPlayer", { gameId: game.id }),
+  followPlayer: ({ organiser, player }) =>
+    player.callFunction("followPlayer", { userId: organiser.id }),
+  changeCapacity: ({ game, organiser, randomInteger }) =>
+    organiser.callFunction("updateGame", { gameId: game.id, capacity: 6 + (randomInteger % 3) }),
+  changeStart: ({ game, organiser, randomInteger }) =>
     organiser.callFunction("updateGame", {
       gameId: game.id,
-      startAt: getIsoTime((20 + number) * MINUTE_MS),
+      startAt: getIsoTime((20 + randomInteger) * MINUTE_MS),
     }),
-  lock({ game, organiser, number }) {
-    const arrivedIds = game.waitlistIds.filter((id) => game.checkedInIds.includes(id));
-    const ids = [...game.playerIds.slice(number % 2), ...arrivedIds];
+  lockTeams({ game, organiser, randomInteger }) {
+    const checkedInWaitlistIds = game.waitlistIds.filter((id) => game.checkedInIds.includes(id));
+    const ids = [...game.playerIds.slice(randomInteger % 2), ...checkedInWaitlistIds];
     return organiser.callFunction("lockTeams", {
       gameId: game.id,
       teams: { A: ids.slice(0, 2), B: ids.slice(2, 4), C: ids.slice(4) },
     });
   },
-  unlock: ({ game, organiser }) => organiser.callFunction("unlockTeams", { gameId: game.id }),
-  result: ({ game, organiser }) =>
+  unlockTeams: ({ game, organiser }) => organiser.callFunction("unlockTeams", { gameId: game.id }),
+  recordResult: ({ game, organiser }) =>
     organiser.callFunction("recordResult", { gameId: game.id, winner: "A" }),
-  respect: ({ game, organiser, player }) =>
+  giveRespect: ({ game, organiser, player }) =>
     player.callFunction("giveRespect", { gameId: game.id, respects: [{ toUserId: organiser.id }] }),
-  cancel: ({ game, organiser }) => organiser.callFunction("cancelGame", { gameId: game.id }),
+  cancelGame: ({ game, organiser }) => organiser.callFunction("cancelGame", { gameId: game.id }),
   deleteAccount: ({ player }) => player.callFunction("deleteAccount"),
 };
 const WEIGHT_BY_COMMAND = {
-  join: 20,
-  leave: 8,
-  checkIn: 6,
-  follow: 2,
-  resize: 3,
-  move: 2,
-  lock: 6,
-  unlock: 3,
-  result: 3,
-  respect: 4,
-  cancel: 1,
+  joinGame: 20,
+  leaveGame: 8,
+  checkInPlayer: 6,
+  followPlayer: 2,
+  changeCapacity: 3,
+  changeStart: 2,
+  lockTeams: 6,
+  unlockTeams: 3,
+  recordResult: 3,
+  giveRespect: 4,
+  cancelGame: 1,
   deleteAccount: 2,
 };
 
@@ -65,7 +66,7 @@ const commandArbitrary = fc.record({
   ),
   gameIndex: fc.nat(START_OFFSETS_MS.length - 1),
   playerIndex: fc.nat(PLAYER_COUNT - 1),
-  number: fc.nat(60),
+  randomInteger: fc.nat(60),
 });
 
 async function fetchByIds(collectionName, ids) {
@@ -152,7 +153,7 @@ test.each([1, 2, 3, 4])(
     );
     const gameIds = fixtures.map(({ gameId }) => gameId);
 
-    for (const { name, gameIndex, playerIndex, number } of fc.sample(commandArbitrary, {
+    for (const { name, gameIndex, playerIndex, randomInteger } of fc.sample(commandArbitrary, {
       seed,
       numRuns: COMMAND_COUNT,
       unbiased: true,
@@ -161,7 +162,7 @@ test.each([1, 2, 3, 4])(
       const organiser = players.find((player) => player.id === game.organiserId);
 
       const outcome = await getOutcome(
-        COMMANDS[name]({ game, organiser, player: players[playerIndex], number }),
+        COMMANDS[name]({ game, organiser, player: players[playerIndex], randomInteger }),
       );
 
       expect(outcome).not.toBe("INTERNAL");

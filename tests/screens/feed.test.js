@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { seedFollows } from "../../dev/fixtures.js";
+import { collections, firestore } from "../../functions/common/database.js";
+import { launchApp } from "../support/app.js";
+import { createFinishedGame, createGame } from "../support/games.js";
+import { openTab, pressControl } from "../support/interactions.js";
+import { createPlayer, createPlayers, createUniqueId } from "../support/players.js";
+
+test("is in order and complete across pages for a player who follows 100 others", async () => {
+  const { services } = await launchApp({ player: await createPlayer() });
+  const userIds = Array.from({ length: 100 }, () => createUniqueId());
+  // Groups of three share a time, so that page boundaries fall between equal times.
+  const activities = Array.from({ length: 130 }, (_, index) => ({
+    id: `${userIds[0]}_${999 - index}`,
+    userId: userIds[(index * 37) % 100],
+    createdAtMs: 1_000_000 - Math.floor(index / 3),
+  }));
+  const batch = firestore.batch();
+  for (const activity of activities) batch.set(collections.activities.doc(activity.id), activity);
+  await batch.commit();
+  const pages = services.followService.getActivityPages(userIds);
+
+  const loadedItems = [];
+  let page = await new Promise((onData, onError) =>
+    pages.subscribeToFirstPage({ onData, onError }),
+  );
+  while (page.length > 0) {
+    loadedItems.push(...page);
+    page = await pages.fetchPageAfter(page.at(-1));
+  }
+
+  expect(loadedItems).toEqual(activities);
+});
+
+test("loads the next page at the end of the list", async () => {
+  const [player, followee, otherFollowee] = await createPlayers(3);
+  await seedFollows(player.id, [followee.id, otherFollowee.id]);
+  const batch = firestore.batch();
+  for (let index = 0; index <= 20; index += 1) {
+    const userId = index === 0 ? otherFollowee.id : followee.id;
+    batch.set(collections.activities.doc(), {
+      userId,
+      type: "rank_up",
+      refId: "Starter",
+      createdAtMs: index,
+    });
+  }
+  await batch.commit();
+  await launchApp({ player });
+  await openTab("Feed");
+  await screen.findAllByText(`${followee.displayName} ranked up`);
+  const getListProps = () => screen.UNSAFE_getByType(FlashList.type).props;
+
+  act(() => getListProps().onEndReached());
+
+  await waitFor(() => expect(getListProps().data[20]).toMatchObject({ userId: otherFollowee.id }));
+});
+
+test("opens an item's game", async () => {
+  const { gameId, court } = await createGame();
+  const [player, followee] = await createPlayers(2);
+  await seedFollows(player.id, [followee.id]);
+  await followee.callFunction("joinGame", { gameId });
+  await launchApp({ player });
+  await openTab("Feed");
+
+  await pressControl(court.name);
+
+  expect(await screen.findByText("Players 2/8")).toBeOnTheScreen();
+});
+
+test("suggests past opponents when empty", async () => {
+  const { players } = await createFinishedGame({ teamSizes: [1, 1, 0] });
+  await launchApp({ player: players[0] });
+
+  await openTab("Feed");
+
+  expect(
+    await screen.findByRole("button", { name: `Follow ${players[1].displayName}` }),
+  ).toBeOnTheScreen();
+});
