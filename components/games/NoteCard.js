@@ -1,12 +1,14 @@
+import { getNoteAuthorId } from "../../functions/domain/gameSettings.js";
 import { useCachedPlayer } from "../../hooks/usePlayers.js";
 import { layout } from "../../styles/layout.js";
 import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 
 export default function NoteCard({ game }) {
+  const author = useCachedPlayer(getNoteAuthorId(game));
   return (
     <Card style={layout.tightColumn}>
-      <AppText variant="caption">Note from {useCachedPlayer(game.organiserId).displayName}</AppText>
+      <AppText variant="caption">Note from {author.displayName}</AppText>
       <AppText selectable>{game.note}</AppText>
     </Card>
   );

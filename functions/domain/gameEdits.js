@@ -21,6 +21,7 @@ export function applyGameEdit(game, settings, currentTimeMs) {
   }
 
   const editedGame = { ...game, ...settings };
+  if (changedFields.includes("note")) editedGame.noteAuthorId = null;
   if (isMove(changedFields)) {
     return { ...clearTeams(editedGame), checkedInIds: [], movedAtMs: currentTimeMs };
   }

@@ -56,6 +56,11 @@ export function parseNote(input) {
   });
 }
 
+/** `noteAuthorId` is set only once a note has passed to another organiser. */
+export function getNoteAuthorId(game) {
+  return game.noteAuthorId ?? game.organiserId;
+}
+
 /** Returns the first later start on the game's weekday and local time that is far enough ahead. */
 export function getRepeatStartMs(game, currentTimeMs) {
   for (let weekCount = 1; ; weekCount += 1) {
@@ -75,6 +80,7 @@ export function buildGame({ court, ...fields }, currentTimeMs) {
     ...getCourtFields(court),
     status: "open",
     note: null,
+    noteAuthorId: null,
     playerIds: [fields.organiserId],
     waitlistIds: [],
     checkedInIds: [],

@@ -33,9 +33,9 @@ export const repeatGame = defineCallable(
       const memberIds = getUniqueItems([...getMemberIds(sourceGame), ...formerMemberIds]);
       const userIds = await filterInvitableIds(transaction, memberIds, callerId);
 
-      const { courtId, format, capacity, note } = sourceGame;
+      const { courtId, format, capacity, note, noteAuthorId = null } = sourceGame;
       const startAtMs = getRepeatStartMs(sourceGame, currentTimeMs);
-      const settings = { id, courtId, startAtMs, format, capacity, note };
+      const settings = { id, courtId, startAtMs, format, capacity, note, noteAuthorId };
       const game = await insertGame(transaction, settings, context);
       writeGame(transaction, sourceGame, { ...sourceGame, nextGameId: id }, currentTimeMs);
       notifyPlayers(transaction, { type: "game_invitation", game, userIds }, context);

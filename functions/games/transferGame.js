@@ -1,6 +1,7 @@
 import { runTransaction } from "../common/database.js";
 import { defineCallable } from "../common/defineCallable.js";
 import { idSchema } from "../common/schemas.js";
+import { getNoteAuthorId } from "../domain/gameSettings.js";
 import { assertGameActive } from "../domain/gameStatus.js";
 import { assertOrganiser, getTransferCandidateIds } from "../domain/roster.js";
 import { RuleError } from "../domain/RuleError.js";
@@ -23,7 +24,12 @@ export const transferGame = defineCallable(
           `userId must be another joined player of game ${gameId}, got ${userId}`,
         );
       }
-      const nextGame = { ...game, organiserId: userId, previousOrganiserId: callerId };
+      const nextGame = {
+        ...game,
+        organiserId: userId,
+        previousOrganiserId: callerId,
+        noteAuthorId: getNoteAuthorId(game),
+      };
       writeGame(transaction, game, nextGame, currentTimeMs);
       notifyPlayers(transaction, { type: "organiser_assigned", game, userIds: [userId] }, context);
     }),

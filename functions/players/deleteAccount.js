@@ -39,6 +39,7 @@ export async function eraseAccount(userId, currentTimeMs) {
     deleteDocuments(collections.reports.where("targetId", "==", userId)),
     // Free text that the player wrote can hold their name or contact details.
     clearField(collections.games.where("organiserId", "==", userId), "note"),
+    clearField(collections.games.where("noteAuthorId", "==", userId), "note"),
     clearField(collections.reports.where("reporterId", "==", userId), "comment"),
     collections.preferences.doc(userId).delete(),
     collections.schedules.doc(userId).delete(),

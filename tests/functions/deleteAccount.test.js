@@ -59,6 +59,44 @@ test.each(["activities", "notifications", "deviceTokens"])(
   },
 );
 
+test("removes the note of a game that the player transferred", async () => {
+  const { gameId, organiser, players } = await createGame({
+    playerCount: 2,
+    note: "Call 555 0100",
+  });
+  await organiser.callFunction("transferGame", { gameId, userId: players[1].id });
+
+  await organiser.callFunction("deleteAccount");
+
+  expect((await fetchGame(gameId)).note).toBeNull();
+});
+
+test("removes the player's note from a repeat of a transferred game", async () => {
+  const { gameId, organiser, players } = await createGame({
+    playerCount: 2,
+    note: "Call 555 0100",
+  });
+  await organiser.callFunction("transferGame", { gameId, userId: players[1].id });
+  const nextGame = await players[1].callFunction("repeatGame", { gameId, requestId: "first" });
+
+  await organiser.callFunction("deleteAccount");
+
+  expect((await fetchGame(nextGame.gameId)).note).toBeNull();
+});
+
+test("keeps a note that the next organiser wrote", async () => {
+  const { gameId, organiser, players } = await createGame({
+    playerCount: 2,
+    note: "Call 555 0100",
+  });
+  await organiser.callFunction("transferGame", { gameId, userId: players[1].id });
+  await players[1].callFunction("updateGame", { gameId, note: "North hoop" });
+
+  await organiser.callFunction("deleteAccount");
+
+  expect((await fetchGame(gameId)).note).toBe("North hoop");
+});
+
 test("removes follows in both directions", async () => {
   const [player, otherPlayer] = await createPlayers(2);
   await seedFollows(player.id, [otherPlayer.id]);
