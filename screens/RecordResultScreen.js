@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import Button from "../components/common/Button.js";
 import Card from "../components/common/Card.js";
 import CheckMark from "../components/common/CheckMark.js";
 import { showConfirmation } from "../components/common/ConfirmationDialog.js";
+import EmptyState from "../components/common/EmptyState.js";
 import IconDisc from "../components/common/IconDisc.js";
 import ListRow from "../components/common/ListRow.js";
 import PageTitle from "../components/common/PageTitle.js";
@@ -25,8 +27,31 @@ import { formatWinner } from "../utils/gameLabels.js";
 export default function RecordResultScreen({ route }) {
   return (
     <ActiveGameGuard gameId={route.params.gameId}>
-      {(game) => <ResultForm game={game} />}
+      {(game) => (game.teams ? <ResultForm game={game} /> : <UnlockedTeamsNotice game={game} />)}
     </ActiveGameGuard>
+  );
+}
+
+/** Teams unlock under the organiser when a member deletes their account. */
+function UnlockedTeamsNotice({ game }) {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title="Record result" />
+      <EmptyState
+        icon="lock-open-outline"
+        color="warning"
+        title="The teams were unlocked"
+        message="Lock them again to record the result."
+      >
+        <Button
+          label="Form teams"
+          icon="people"
+          isCompact
+          onPress={() => navigation.popTo("FormTeams", { gameId: game.id })}
+        />
+      </EmptyState>
+    </Screen>
   );
 }
 

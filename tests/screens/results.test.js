@@ -30,3 +30,14 @@ test("sends a respect with its tag", async () => {
     { toUserId: players[1].id, tag: "Defense" },
   ]);
 });
+
+test("asks for teams again when they unlock while Record result is open", async () => {
+  const { game, organiser, players } = await createLockedGame();
+  await launchAtGame(organiser, game);
+  await pressControl("Record result");
+  await screen.findByRole("radio", { name: "Team A" });
+
+  await players[1].callFunction("deleteAccount");
+
+  expect(await screen.findByText("The teams were unlocked")).toBeOnTheScreen();
+});
