@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useClock } from "../../contexts/ClockContext.js";
 import { useCachedCourt } from "../../hooks/useCourts.js";
-import { useCachedGames } from "../../hooks/useGames.js";
+import { useLiveGame } from "../../hooks/useGames.js";
 import { useCachedPlayer } from "../../hooks/usePlayers.js";
 import { layout } from "../../styles/layout.js";
 import { colors, radii } from "../../styles/theme.js";
@@ -56,7 +56,7 @@ export default function FeedCard({ activity }) {
 
 function GameSubject({ gameId, onPress }) {
   const clock = useClock();
-  const [game] = useCachedGames([gameId]);
+  const game = useLiveGame(gameId).data;
   const court = useCachedCourt(game?.courtId);
   return (
     <ListRow

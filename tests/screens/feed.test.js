@@ -70,6 +70,20 @@ test("opens an item's game", async () => {
   expect(await screen.findByText("Players 2/8")).toBeOnTheScreen();
 });
 
+test("updates an item when its game is cancelled", async () => {
+  const { gameId, organiser } = await createGame();
+  const [player, followee] = await createPlayers(2);
+  await seedFollows(player.id, [followee.id]);
+  await followee.callFunction("joinGame", { gameId });
+  await launchApp({ player });
+  await openTab("Feed");
+  await screen.findByText("3v3 · Needs 4 more");
+
+  await organiser.callFunction("cancelGame", { gameId });
+
+  expect(await screen.findByText("3v3 · Cancelled")).toBeOnTheScreen();
+});
+
 test("suggests past opponents when empty", async () => {
   const { players } = await createFinishedGame({ teamSizes: [1, 1, 0] });
   await launchApp({ player: players[0] });
