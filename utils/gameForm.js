@@ -1,6 +1,6 @@
 import isDeepEqual from "fast-deep-equal";
 import { MINUTE_MS } from "../functions/domain/durations.js";
-import { getDefaultCapacity } from "../functions/domain/gameSettings.js";
+import { getDefaultCapacity, getMinCapacity } from "../functions/domain/gameSettings.js";
 import { addLocalDays, convertLocalFields, getLocalFields } from "../functions/domain/localTime.js";
 
 const DEFAULT_FORMAT = "3v3";
@@ -42,4 +42,11 @@ function getDefaultStart(timeZone, currentTimeMs) {
 export function getNewStartMs({ startAt, timeZone, game }) {
   const isUnchanged = game && isDeepEqual(startAt, getLocalFields(game.startAtMs, timeZone));
   return isUnchanged ? null : convertLocalFields(startAt, timeZone);
+}
+
+/** Returns the capacity for `nextFormat`. A default follows the format; a custom value stays if it fits. */
+export function getCapacityForFormat({ capacity, format, nextFormat, joinedCount }) {
+  const isDefault = capacity === getDefaultCapacity(format);
+  const preferredCapacity = isDefault ? getDefaultCapacity(nextFormat) : capacity;
+  return Math.max(preferredCapacity, getMinCapacity(nextFormat), joinedCount);
 }

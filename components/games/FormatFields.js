@@ -1,11 +1,8 @@
 import { useController } from "react-hook-form";
-import {
-  FORMATS,
-  getDefaultCapacity,
-  getMinCapacity,
-} from "../../functions/domain/gameSettings.js";
+import { FORMATS, getMinCapacity } from "../../functions/domain/gameSettings.js";
 import { MAX_CAPACITY } from "../../functions/domain/limits.js";
 import { formatCount } from "../../functions/domain/text.js";
+import { getCapacityForFormat } from "../../utils/gameForm.js";
 import ChipGroup from "../common/ChipGroup.js";
 import Field from "../common/Field.js";
 import Stepper from "../common/Stepper.js";
@@ -21,7 +18,7 @@ export default function FormatFields({ control, joinedCount }) {
 
   function handleFormatChange(nextFormat) {
     setFormat(nextFormat);
-    setCapacity(Math.max(getDefaultCapacity(nextFormat), joinedCount));
+    setCapacity(getCapacityForFormat({ capacity, format, nextFormat, joinedCount }));
   }
 
   return (

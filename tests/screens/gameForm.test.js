@@ -57,6 +57,20 @@ describe("New game", () => {
 });
 
 describe("Edit game", () => {
+  test.each([
+    ["follows the format from its default", 8, "10 players"],
+    ["stays at a custom value", 16, "16 players"],
+    ["rises to the format's minimum", 7, "8 players"],
+  ])("on a change from 3v3 to 4v4 the capacity %s", async (_, capacity, expectedText) => {
+    const { game, organiser } = await createGame({ capacity });
+    await launchAtGame(organiser, game);
+    await pressControl("Edit");
+
+    await pressControl("4v4", "radio");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test("changes the time", async () => {
     const { game, organiser } = await createGame();
     await launchAtGame(organiser, game);
