@@ -8,12 +8,12 @@ import {
 import { getSum } from "../../functions/domain/lists.js";
 import { cleanLine } from "../../functions/domain/text.js";
 import { getCourtId } from "./importPlan.js";
-import { splitTag } from "./skipReasons.js";
+import { splitTag } from "./tagValues.js";
 
 // "paved" is absent on purpose: it does not say which surface.
 const TAG_VALUES_BY_SURFACE = {
   asphalt: ["asphalt", "tarmac"],
-  concrete: ["concrete", "concrete:plates", "cement"],
+  concrete: ["concrete", "concrete plates", "cement"],
   synthetic: ["synthetic", "acrylic", "rubber", "tartan", "plastic", "decoturf"],
   wood: ["wood", "parquet"],
 };

@@ -1,14 +1,7 @@
+import { splitTag } from "./tagValues.js";
+
 const CLOSED_ACCESS_VALUES = ["private", "no", "members", "residents"];
 const BASKETBALL_VALUES = ["basketball", "streetball"];
-
-/** Returns the lower-case values of a tag such as "tennis; Basketball". */
-export function splitTag(tagValue = "") {
-  return tagValue
-    .toLowerCase()
-    .split(/[;,]/)
-    .map((value) => value.trim())
-    .filter(Boolean);
-}
 
 /** Returns why a record is not imported, or null when it is a court. */
 export function getSkipReason({ lat, lng, tags, isOutlineNode }) {

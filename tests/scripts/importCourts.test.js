@@ -75,6 +75,15 @@ test("leaves unknown facts empty", async () => {
   ]);
 });
 
+test.each(["Basketball.", "ｂａｓｋｅｔｂａｌｌ"])(
+  "imports a record with the sport %j",
+  async (sport) => {
+    await importElements([createNode(0, { name: "Mill Park", sport })]);
+
+    expect(await fetchImportedCourts()).toMatchObject([{ name: "Mill Park" }]);
+  },
+);
+
 test("names an unnamed court after its locality", async () => {
   origin = { lat: 64.1355 + 0.01, lng: -21.895 + Math.random() / 1000 };
 
