@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import Button from "../components/common/Button.js";
 import OverlayFrame, { Sheet } from "../components/common/OverlayFrame.js";
+import { getPortableTimeZone } from "../functions/domain/timeZoneNames.js";
 
 /**
  * Asks for a date or a time in `timeZone` while it is mounted.
@@ -55,7 +56,7 @@ function IosSheet({ initialTimeMs, onSelect, onClose, ...options }) {
 /** Only a date is bounded. Android ignores bounds on a time, so the form validates that. */
 function getSharedProps({ mode, timeZone, minTimeMs, maxTimeMs }) {
   const bounds = { minimumDate: new Date(minTimeMs), maximumDate: new Date(maxTimeMs) };
-  return { mode, timeZoneName: timeZone, ...(mode === "date" && bounds) };
+  return { mode, timeZoneName: getPortableTimeZone(timeZone), ...(mode === "date" && bounds) };
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,14 @@
 // The app shares this module, and date libraries depend on Intl's formatToParts, which is
 // unreliable in Hermes on iOS. Only DateTimeFormat's format is used here.
 import { DAY_MS, MINUTE_MS } from "./durations.js";
+import { getPortableTimeZone } from "./timeZoneNames.js";
 
 const formatterByTimeZone = new Map();
 
 function getFormatter(timeZone) {
   if (!formatterByTimeZone.has(timeZone)) {
     const formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: getPortableTimeZone(timeZone),
       year: "numeric",
       month: "numeric",
       day: "numeric",

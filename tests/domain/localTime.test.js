@@ -1,6 +1,11 @@
 import fc from "fast-check";
 import { DateTime } from "luxon";
-import { addLocalDays, convertLocalFields } from "../../functions/domain/localTime.js";
+import { MINUTE_MS } from "../../functions/domain/durations.js";
+import {
+  addLocalDays,
+  convertLocalFields,
+  getUtcOffsetMs,
+} from "../../functions/domain/localTime.js";
 
 test("moves a time that daylight saving skips forward", () => {
   const fields = { year: 2027, month: 3, day: 28, hour: 2, minute: 30 };
@@ -34,4 +39,34 @@ test("adds calendar days as Luxon does", () => {
     },
   );
   fc.assert(property, { seed: 20270109, numRuns: 2000 });
+});
+
+describe.each([
+  "America/Ciudad_Juarez",
+  "America/Coyhaique",
+  "America/Nuuk",
+  "America/Punta_Arenas",
+  "Asia/Atyrau",
+  "Asia/Famagusta",
+  "Asia/Qostanay",
+  "Asia/Yangon",
+  "Europe/Kyiv",
+  "Europe/Saratov",
+  "Pacific/Kanton",
+])("%s", (zone) => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test("has its offset on every day of a year on a phone that lacks the zone", () => {
+    const timesMs = Array.from({ length: 365 }, (_, index) => Date.UTC(2027, 0, 1 + index));
+    const expectedOffsetsMs = timesMs.map(
+      (timeMs) => DateTime.fromMillis(timeMs, { zone }).offset * MINUTE_MS,
+    );
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, "DateTimeFormat").mockImplementation((locale, options) => {
+      if (options.timeZone === zone) throw new RangeError("Invalid timezone name!");
+      return new DateTimeFormat(locale, options);
+    });
+
+    expect(timesMs.map((timeMs) => getUtcOffsetMs(timeMs, zone))).toEqual(expectedOffsetsMs);
+  });
 });
