@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useServices } from "../contexts/DependenciesContext.js";
-import { cacheDocument } from "../stores/cacheStore.js";
 import { useDiscardGuard } from "./useDiscardGuard.js";
 import { useFormAction } from "./useFormAction.js";
 import { useRequestId } from "./useRequestId.js";
@@ -34,8 +33,6 @@ export function useCourtForm({ court, isForGame }) {
       return;
     }
     const { courtId } = await courtService.createCourt({ ...fields, lat, lng, requestId });
-    // The game form needs the court's time zone before the player picks a time.
-    cacheDocument("courts", courtId, await courtService.fetchCourt(courtId));
     selectCourt(courtId);
   });
 

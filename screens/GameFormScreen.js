@@ -1,39 +1,28 @@
 import { useState } from "react";
-import AppText from "../components/common/AppText.js";
 import Banner from "../components/common/Banner.js";
-import Field from "../components/common/Field.js";
-import ListCard from "../components/common/ListCard.js";
-import ListRow from "../components/common/ListRow.js";
 import PlaceholderScreen from "../components/common/PlaceholderScreen.js";
 import Screen from "../components/common/Screen.js";
 import ScreenHeader from "../components/common/ScreenHeader.js";
 import ScrollContent from "../components/common/ScrollContent.js";
 import SubmitBar from "../components/common/SubmitBar.js";
 import TextField from "../components/common/TextField.js";
-import CourtRow from "../components/courts/CourtRow.js";
+import CourtField from "../components/games/CourtField.js";
 import FormatFields from "../components/games/FormatFields.js";
 import StartField from "../components/games/StartField.js";
 import { parseNote } from "../functions/domain/gameSettings.js";
 import { MAX_NOTE_LENGTH } from "../functions/domain/limits.js";
-import { useCachedCourts, useLoadedCourts } from "../hooks/useCourts.js";
+import { useLiveCourt, useLoadedCourts } from "../hooks/useCourts.js";
 import { useGameForm } from "../hooks/useGameForm.js";
 import { useLiveGame } from "../hooks/useGames.js";
 import { useMapOrigin } from "../hooks/useMapView.js";
 import { CITY_SPAN, createRegion, isInRegion } from "../utils/regions.js";
 
-export default function GameFormScreen({ navigation, route }) {
+export default function GameFormScreen({ route }) {
   const { gameId, courtId } = route.params ?? {};
   const game = useLiveGame(gameId);
   const nearestCourtId = useNearestCourtId();
-  const [court] = useCachedCourts([courtId ?? game.data?.courtId ?? nearestCourtId]);
   if (gameId && !game.data) return <PlaceholderScreen resource={game} subject="Game" />;
-  return (
-    <GameForm
-      game={game.data}
-      court={court}
-      onChangeCourt={() => navigation.navigate("CourtPicker")}
-    />
-  );
+  return <GameForm game={game.data} courtId={courtId ?? game.data?.courtId ?? nearestCourtId} />;
 }
 
 /** Returns the nearest court in the same city when the screen opened, if there was one. */
@@ -46,8 +35,15 @@ function useNearestCourtId() {
   return courtId;
 }
 
-function GameForm({ game, court, onChangeCourt }) {
+function GameForm({ game, courtId }) {
+  const courtResource = useLiveCourt(courtId);
+  const court = courtResource.data;
   const { control, timeZone, save } = useGameForm({ game, court });
+  // The start is picked in the court's time zone, so the fields wait for a chosen court to load.
+  if (courtId && court === undefined) {
+    return <PlaceholderScreen resource={courtResource} subject="Court" />;
+  }
+
   return (
     <Screen>
       <ScreenHeader title={game ? "Edit game" : "New game"} />
@@ -55,23 +51,7 @@ function GameForm({ game, court, onChangeCourt }) {
         {game?.teams && (
           <Banner icon="lock-open" message="A new time, court or format unlocks the teams." />
         )}
-        <Field label="Court">
-          <ListCard>
-            {court ? (
-              <CourtRow
-                court={court}
-                trailing={
-                  <AppText variant="label" color="link">
-                    Change
-                  </AppText>
-                }
-                onPress={onChangeCourt}
-              />
-            ) : (
-              <ListRow icon="location-outline" title="Choose a court" onPress={onChangeCourt} />
-            )}
-          </ListCard>
-        </Field>
+        <CourtField court={court} />
         <StartField control={control} timeZone={timeZone} />
         <FormatFields control={control} joinedCount={game?.playerIds.length ?? 1} />
         <TextField

@@ -45,6 +45,19 @@ describe("New game", () => {
     ]);
   });
 
+  test("keeps a typed note while a new court is added and loaded", async () => {
+    await openNewGame();
+    await fillField("Note (optional)", "North hoop");
+
+    await pressControl(/Change$/);
+    await pressControl("Add court");
+    await pressControl("Pin the centre");
+    await fillField("Name", "Mill Street");
+    await pressControl("Save court");
+
+    expect(await screen.findByLabelText("Note (optional)")).toHaveDisplayValue("North hoop");
+  });
+
   test("asks before Back discards a typed note", async () => {
     await openNewGame();
     await fillField("Note (optional)", "North hoop");
