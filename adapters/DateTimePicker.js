@@ -2,7 +2,8 @@ import NativeDateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import Button from "../components/common/Button.js";
-import OverlayFrame, { Sheet } from "../components/common/OverlayFrame.js";
+import OverlayFrame from "../components/common/OverlayFrame.js";
+import { Sheet } from "../components/common/OverlayPanels.js";
 import { getPortableTimeZone } from "../functions/domain/timeZoneNames.js";
 
 /**

@@ -28,15 +28,8 @@ const IMAGES = [
   },
 ];
 
-const browser = await launchChromium();
-for (const {
-  path,
-  width = 1024,
-  height = 1024,
-  logoSize,
-  background = "none",
-  textHtml = "",
-} of IMAGES) {
+async function renderImage(browser, image) {
+  const { path, width = 1024, height = 1024, logoSize, background = "none", textHtml = "" } = image;
   const page = await browser.newPage({ viewport: { width, height } });
   await page.setContent(`
     <body style="display: flex; align-items: center; justify-content: center; gap: 32px; height: 100vh; margin: 0;
@@ -45,4 +38,7 @@ for (const {
     </body>`);
   await page.screenshot({ path, omitBackground: background === "none" });
 }
+
+const browser = await launchChromium();
+for (const image of IMAGES) await renderImage(browser, image);
 await browser.close();

@@ -28,7 +28,7 @@ const { values: options } = parseArgs({
 const stopFunctions = [];
 let isStopping = false;
 
-async function stopEverything() {
+async function stopServices() {
   if (isStopping) return;
   isStopping = true;
   console.log("\nSaving data and stopping…");
@@ -51,7 +51,7 @@ function warmCallable(functionName) {
 }
 
 await requireFreePorts();
-for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopEverything);
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopServices);
 if (options.reset) rmSync(DATA_DIRECTORY, { recursive: true, force: true });
 mkdirSync(DATA_DIRECTORY, { recursive: true });
 const lan = options.lan ? configureLan() : null;

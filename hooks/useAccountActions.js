@@ -14,11 +14,11 @@ export function useProviderSignIn() {
   const { oauth } = useAdapters();
   const { authService } = useServices();
   return {
-    google: useAction(async () => {
+    googleAction: useAction(async () => {
       const authorization = await oauth.authorizeWithGoogle();
       if (authorization) await authService.signInWithGoogle(authorization);
     }),
-    apple: useAction(async () => {
+    appleAction: useAction(async () => {
       const authorization = await oauth.authorizeWithApple();
       if (authorization) await authService.signInWithApple(authorization);
     }),
@@ -38,7 +38,7 @@ export function useSignOut() {
 export function useDeleteAccountConfirmation() {
   const { oauth } = useAdapters();
   const { authService } = useServices();
-  const deletion = useAction(async () => {
+  const deleteAction = useAction(async () => {
     // Apple requires revoking its token, which takes a new authorization code.
     const authorization = authService.usesAppleSignIn()
       ? await oauth.authorizeWithApple()
@@ -58,6 +58,6 @@ export function useDeleteAccountConfirmation() {
       cancelLabel: "Keep it",
       confirmLabel: "Delete",
       isDestructive: true,
-      onConfirm: deletion.run,
+      onConfirm: deleteAction.run,
     });
 }

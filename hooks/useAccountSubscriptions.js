@@ -1,8 +1,9 @@
 import { useServices } from "../contexts/DependenciesContext.js";
+import { isOwnActiveGame } from "../functions/domain/roster.js";
 import { cacheDocument, cacheQueryResults } from "../stores/cacheStore.js";
 import { useUserId } from "../stores/sessionStore.js";
 import { useCachedCourts } from "./useCourts.js";
-import { isOwnActiveGame, useOwnGames } from "./useGames.js";
+import { useOwnGames } from "./useGames.js";
 import { useCachedPlayers } from "./usePlayers.js";
 import { useSubscription } from "./useSubscription.js";
 
@@ -11,7 +12,11 @@ export function useAccountSubscriptions() {
   const { gameService, notificationService, playerService, safetyService } = useServices();
   const key = useUserId();
   useSubscription({ subscribe: gameService.subscribeToPlayerGames, key, onData: cacheOwnGames });
-  useSubscription({ subscribe: notificationService.subscribeToUnread, key, onData: cacheUnread });
+  useSubscription({
+    subscribe: notificationService.subscribeToUnread,
+    key,
+    onData: cacheUnreadNotifications,
+  });
   useSubscription({
     subscribe: playerService.subscribeToPreferences,
     key,
@@ -35,7 +40,7 @@ function cacheOwnGames(games, userId) {
   cacheQueryResults("games", games, (game) => isOwnActiveGame(game, userId));
 }
 
-function cacheUnread(notifications) {
+function cacheUnreadNotifications(notifications) {
   cacheQueryResults("unreadNotifications", notifications, () => true);
 }
 

@@ -9,8 +9,8 @@ export function useBlockedIds() {
 
 export function useBlock(player) {
   const { safetyService } = useServices();
-  const block = useAction(() => safetyService.blockPlayer(player.id));
-  const unblock = useAction(() => safetyService.unblockPlayer(player.id));
+  const blockAction = useAction(() => safetyService.blockPlayer(player.id));
+  const unblockAction = useAction(() => safetyService.unblockPlayer(player.id));
 
   function confirmBlock() {
     showConfirmation({
@@ -20,9 +20,9 @@ export function useBlock(player) {
         "You'll stop following each other and won't see their games or activity. They can't follow you or join your games.",
       confirmLabel: "Block",
       isDestructive: true,
-      onConfirm: block.run,
+      onConfirm: blockAction.run,
     });
   }
 
-  return { isBlocked: useBlockedIds().includes(player.id), confirmBlock, unblock };
+  return { isBlocked: useBlockedIds().includes(player.id), confirmBlock, unblockAction };
 }

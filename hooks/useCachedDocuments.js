@@ -7,7 +7,7 @@ import {
   getCachedDocument,
   useCacheStore,
 } from "../stores/cacheStore.js";
-import { useSessionStore } from "../stores/sessionStore.js";
+import { useIsServerReachable, useSessionStore } from "../stores/sessionStore.js";
 
 const DEFAULT_MAX_AGE_MS = 30 * MINUTE_MS;
 const pendingPaths = new Set();
@@ -22,7 +22,7 @@ export function useCachedDocuments({
   ids,
   maxAgeMs = DEFAULT_MAX_AGE_MS,
 }) {
-  const isServerReachable = useSessionStore((state) => state.isServerReachable);
+  const isServerReachable = useIsServerReachable();
   const documents = useCacheStore(useShallow((state) => ids.map((id) => state[tableName][id])));
   // Both are primitives, so that a new array with the same ids does not rerun the effect.
   const joinedIds = ids.filter(Boolean).join();

@@ -25,7 +25,7 @@ export function useCourtForm({ court, isForGame }) {
     else navigation.replace("CourtDetail", { courtId });
   }
 
-  const save = useFormAction(form, async ({ position: { lat, lng }, ...fields }) => {
+  const saveAction = useFormAction(form, async ({ position: { lat, lng }, ...fields }) => {
     if (court) {
       await courtService.updateCourt(court.id, { ...fields, lat, lng });
       allowExit();
@@ -36,5 +36,5 @@ export function useCourtForm({ court, isForGame }) {
     selectCourt(courtId);
   });
 
-  return { control: form.control, save, selectCourt };
+  return { control: form.control, saveAction, selectCourt };
 }

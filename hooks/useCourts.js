@@ -1,10 +1,9 @@
 import { useMemo } from "react";
 import { useAdapters, useServices } from "../contexts/DependenciesContext.js";
-import { getDistanceMeters } from "../functions/domain/geography.js";
-import { sortByNumber } from "../functions/domain/lists.js";
+import { getDistanceMeters, sortByDistance } from "../functions/domain/geography.js";
 import { createCourtLoader } from "../services/courtLoader.js";
 import { cacheQueryResults } from "../stores/cacheStore.js";
-import { useSessionStore } from "../stores/sessionStore.js";
+import { useUserPosition } from "../stores/sessionStore.js";
 import { containsPosition } from "../utils/bounds.js";
 import { formatDistance } from "../utils/courtText.js";
 import { useCachedDocuments } from "./useCachedDocuments.js";
@@ -30,18 +29,22 @@ export function useCachedCourt(courtId) {
 /** Returns every court that the app has loaded, nearest to `origin` first. */
 export function useLoadedCourts(origin) {
   const courts = useCachedMatches("courts", (court) => !court.removedAtMs);
-  return sortByNumber(courts, (court) => getDistanceMeters(origin, court));
+  return useMemo(() => sortByDistance(courts, origin), [courts, origin]);
 }
 
 /** Returns the distance from the player to `position` as text, or null when either is unknown. */
 export function useDistanceText(position) {
   const { device } = useAdapters();
-  const userPosition = useSessionStore((state) => state.userPosition);
+  const userPosition = useUserPosition();
   if (!userPosition || !Number.isFinite(position.lat)) return null;
   return formatDistance(getDistanceMeters(userPosition, position), device.getLocale().usesMiles);
 }
 
-/** Loads the courts of `region` into the cache. Its data is the result of `createCourtLoader`'s function. */
+/**
+ * Loads the courts of `region` into the cache. Its data is the result of `createCourtLoader`'s
+ * function. Each caller has its own loader, so that Add court's duplicate check also finds a
+ * court that was added after the map loaded.
+ */
 export function useCourtRequest(region) {
   const { courtService } = useServices();
   const loadRegion = useMemo(() => createCourtLoader(courtService, cacheCourts), [courtService]);

@@ -21,7 +21,7 @@ export function useGameForm({ game, court }) {
   });
   const allowExit = useDiscardGuard(form);
 
-  const save = useFormAction(form, async ({ startAt, ...fields }) => {
+  const saveAction = useFormAction(form, async ({ startAt, ...fields }) => {
     const settings = { ...fields, courtId: court.id, ...parseStart({ startAt, timeZone, game }) };
     if (game) {
       await gameService.updateGame(game.id, settings);
@@ -35,7 +35,7 @@ export function useGameForm({ game, court }) {
     showSuccess("Your game is up", "Share the link to fill it.");
   });
 
-  return { control: form.control, timeZone, save };
+  return { control: form.control, timeZone, saveAction };
 }
 
 /** Returns the `startAt` parameter, or no parameter when an edit leaves the start unchanged. */

@@ -4,7 +4,7 @@ import { useAdapters } from "../contexts/DependenciesContext.js";
 import { getLinkCode } from "../functions/domain/shareCode.js";
 import { useSessionStore } from "../stores/sessionStore.js";
 
-/** Holds the code of each incoming game link in the session, where it outlasts sign-in. */
+/** Holds the code of each incoming game link in the session, where it persists through sign-in. */
 export function useIncomingLinks() {
   const { links } = useAdapters();
   useEffect(

@@ -3,13 +3,18 @@ import { useClock } from "../contexts/ClockContext.js";
 import { useServices } from "../contexts/DependenciesContext.js";
 import { ACTIVE_STATUSES, isGameActive } from "../functions/domain/gameStatus.js";
 import { sortByNumber } from "../functions/domain/lists.js";
-import { getMemberIds } from "../functions/domain/roster.js";
+import { getMemberIds, isOwnActiveGame } from "../functions/domain/roster.js";
 import { useUserId } from "../stores/sessionStore.js";
 import { HISTORY_LIST_ID } from "../utils/pages.js";
 import { isInRegion } from "../utils/regions.js";
 import { useBlockedIds } from "./useBlocks.js";
 import { useCachedDocuments } from "./useCachedDocuments.js";
-import { useCachedMatches, useLiveDocument, useLiveQuery } from "./useLiveData.js";
+import {
+  useCachedMatches,
+  useLiveDocument,
+  useLiveQuery,
+  useQueryListener,
+} from "./useLiveData.js";
 import { usePagedList } from "./usePagedList.js";
 
 export function useLiveGame(gameId) {
@@ -44,14 +49,14 @@ export function useCourtGames(courtId) {
 
 /** Returns the cached games in `region`, while listening to those in `listenerRegion`. */
 export function useRegionGames(region, listenerRegion) {
-  const resource = useLiveQuery({
+  const listener = useQueryListener({
     tableName: "games",
     subscribe: useServices().gameService.subscribeToRegionGames,
     key: listenerRegion,
     matchesKey: isActiveInRegion,
   });
   const games = useCachedMatches("games", (game) => region && isActiveInRegion(game, region));
-  return { ...resource, data: useListedGames(games) };
+  return { ...listener, data: useListedGames(games) };
 }
 
 /** Returns the paged list of the player's participations in ended games, newest first. */
@@ -60,10 +65,6 @@ export function useGameHistory() {
   const userId = useUserId();
   const pageSource = useMemo(() => gameService.getHistoryPages(userId), [gameService, userId]);
   return usePagedList(HISTORY_LIST_ID, pageSource);
-}
-
-export function isOwnActiveGame(game, userId) {
-  return ACTIVE_STATUSES.includes(game.status) && getMemberIds(game).includes(userId);
 }
 
 function isActiveAtCourt(game, courtId) {

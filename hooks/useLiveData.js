@@ -32,25 +32,21 @@ export function useLiveDocument(tableName, subscribe, id) {
 }
 
 /**
- * Returns the resource of a query, kept current while the screen is focused.
+ * Keeps a query's results in the cache while the screen is focused.
  * `matchesKey(document, key)` is the query's filter, which selects its results from the cache.
  */
-export function useLiveQuery({ tableName, subscribe, key, matchesKey }) {
+export function useQueryListener({ tableName, subscribe, key, matchesKey }) {
   const onData = useCallback(
     (documents) => cacheQueryResults(tableName, documents, (document) => matchesKey(document, key)),
     [tableName, key, matchesKey],
   );
-  const { hasLoaded, error, retry } = useSubscription({
-    subscribe,
-    key,
-    onData,
-    isEnabled: useIsFocused(),
-  });
-  const documents = useCachedMatches(tableName, (document) => key && matchesKey(document, key));
-  return {
-    data: hasLoaded || documents.length > 0 ? documents : undefined,
-    hasLoaded,
-    error,
-    retry,
-  };
+  return useSubscription({ subscribe, key, onData, isEnabled: useIsFocused() });
+}
+
+/** Like `useQueryListener`, and returns the resource of the query's results. */
+export function useLiveQuery(query) {
+  const { tableName, key, matchesKey } = query;
+  const listener = useQueryListener(query);
+  const documents = useCachedMatches(tableName, (document) => matchesKey(document, key));
+  return { ...listener, data: listener.hasLoaded || documents.length > 0 ? documents : undefined };
 }

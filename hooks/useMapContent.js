@@ -16,7 +16,7 @@ const LISTENER_SCALE = 1.5;
 export function useMapContent(region) {
   const isOnline = useIsOnline();
   const courtRequest = useCourtRequest(region);
-  // Offline, the saved pins are more use than the last counts.
+  // Offline, the map shows the cached courts, because `latestData` is for an earlier region.
   const summaries = isOnline ? (courtRequest.latestData ?? null) : null;
 
   const listenerRegion = useListenerRegion(region, courtRequest);

@@ -1,7 +1,7 @@
 import { useServices } from "../contexts/DependenciesContext.js";
 import { MAX_SEARCH_QUERY_LENGTH } from "../functions/domain/limits.js";
 import { findShareCode, getLinkCode } from "../functions/domain/shareCode.js";
-import { filterCourtsByText } from "../utils/courtText.js";
+import { filterCourtsByText } from "../utils/courtSearch.js";
 import { useLoadedCourts } from "./useCourts.js";
 import { useMapOrigin } from "./useMapView.js";
 import { useSearchRequest } from "./useRequest.js";
@@ -14,12 +14,10 @@ export function useMapSearch(text) {
   const linkCode = getLinkCode(text);
   const cityQuery = linkCode ? "" : text.slice(0, MAX_SEARCH_QUERY_LENGTH);
   const cities = useSearchRequest(cityService.searchCities, cityQuery);
+  const courts = filterCourtsByText(useLoadedCourts(useMapOrigin()), text);
   return {
     shareCode: linkCode ?? findShareCode(text),
-    courts: filterCourtsByText(useLoadedCourts(useMapOrigin()), text).slice(
-      0,
-      MAX_COURT_RESULT_COUNT,
-    ),
+    courts: courts.slice(0, MAX_COURT_RESULT_COUNT),
     cities: linkCode ? { data: [] } : cities,
   };
 }

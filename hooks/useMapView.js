@@ -1,7 +1,7 @@
 import { useCallback, useRef } from "react";
 import { getDistanceMeters } from "../functions/domain/geography.js";
 import { cacheDocument, getCachedDocument, useCacheStore } from "../stores/cacheStore.js";
-import { useSessionStore } from "../stores/sessionStore.js";
+import { useUserPosition } from "../stores/sessionStore.js";
 import { isInRegion, WORLD_REGION } from "../utils/regions.js";
 
 const MAP_VIEW_ID = "last";
@@ -43,6 +43,6 @@ export function useMapView() {
 /** Returns where "nearest" is measured from: the player if in view, otherwise the map's centre. */
 export function useMapOrigin() {
   const region = useCacheStore((state) => state.mapViews[MAP_VIEW_ID]?.region) ?? WORLD_REGION;
-  const userPosition = useSessionStore((state) => state.userPosition);
+  const userPosition = useUserPosition();
   return userPosition && isInRegion(userPosition, region) ? userPosition : region;
 }

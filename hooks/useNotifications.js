@@ -8,7 +8,7 @@ import { ignoreError } from "../utils/promises.js";
 import { useCachedMatches } from "./useLiveData.js";
 import { usePagedList } from "./usePagedList.js";
 
-/** Counts unread notifications, except old ones that the player passed over by not scrolling. */
+/** Counts unread notifications, except those older than the newest read one. */
 export function useUnreadCount() {
   const lastSeenMs = useCacheStore(
     (state) =>
@@ -40,9 +40,4 @@ export function useNotificationList() {
   );
 
   return { list, isNew: ({ readAtMs }) => readAtMs === null || readAtMs >= focusedAtMs };
-}
-
-export function openNotification(navigation, { gameId, actorId }) {
-  if (gameId) navigation.navigate("GameDetail", { gameId });
-  else navigation.navigate("Player", { userId: actorId });
 }

@@ -15,13 +15,13 @@ export function useOrganiserActions(game) {
   const clock = useClock();
   const requestId = useRequestId();
 
-  const cancel = useAction(() => gameService.cancelGame(game.id));
-  const repeat = useAction(async () => {
+  const cancelAction = useAction(() => gameService.cancelGame(game.id));
+  const repeatAction = useAction(async () => {
     const { gameId } = await gameService.repeatGame(game.id, requestId);
     navigation.push("GameDetail", { gameId });
     showSuccess("Next game is up", "We've invited the same players.");
   });
-  const transfer = useAction(async (player) => {
+  const transferAction = useAction(async (player) => {
     await gameService.transferGame(game.id, player.id);
     navigation.goBack();
     showSuccess(`${player.displayName} is now the organiser`);
@@ -35,7 +35,7 @@ export function useOrganiserActions(game) {
       cancelLabel: "Keep game",
       confirmLabel: "Cancel game",
       isDestructive: true,
-      onConfirm: cancel.run,
+      onConfirm: cancelAction.run,
     });
   }
 
@@ -46,7 +46,7 @@ export function useOrganiserActions(game) {
       title: "Repeat this game?",
       message: `Same court and format on ${formatStartDateTime(nextGame, clock)}. We'll invite the same players.`,
       confirmLabel: "Repeat",
-      onConfirm: repeat.run,
+      onConfirm: repeatAction.run,
     });
   }
 
@@ -57,7 +57,7 @@ export function useOrganiserActions(game) {
       message:
         "They'll edit the game, form the teams and record the result. You stay on the roster.",
       confirmLabel: "Hand over",
-      onConfirm: () => transfer.run(player),
+      onConfirm: () => transferAction.run(player),
     });
   }
 

@@ -7,7 +7,7 @@ import { useAction } from "./useAction.js";
 import { useSubscription } from "./useSubscription.js";
 
 /**
- * Returns the resource of a list whose first page is live, with `loadMore` for later pages.
+ * Returns the resource of a list whose first page is live, with `loadNextPage` for later pages.
  *
  * @param {string} listId The list's key in the cache.
  * @param {object | null} pageSource From `createPageSource`. It must keep its identity.
@@ -26,17 +26,23 @@ export function usePagedList(listId, pageSource) {
     isEnabled: useIsFocused(),
   });
 
-  const nextPage = useAction(async () => {
+  const nextPageAction = useAction(async () => {
     const lastItem = list.items.at(-1);
     const page = await pageSource.fetchPageAfter(lastItem);
     updateList(listId, (cachedList) => cachedList && appendPage(cachedList, lastItem, page));
   });
 
-  function loadMore() {
-    if (isOnline && hasLoaded && list?.hasMore) nextPage.run();
+  function loadNextPage() {
+    if (isOnline && hasLoaded && list?.hasMore) nextPageAction.run();
   }
 
-  return { data: list?.items, error, retry, loadMore, isLoadingMore: nextPage.isPending };
+  return {
+    data: list?.items,
+    error,
+    retry,
+    loadNextPage,
+    isLoadingNextPage: nextPageAction.isPending,
+  };
 }
 
 function subscribeToFirstPage(pageSource, observer) {

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useAdapters, useServices } from "../contexts/DependenciesContext.js";
 import { describeNotification } from "../functions/domain/notificationText.js";
+import { openNotification } from "../navigation/openNotification.js";
 import { getCachedDocument } from "../stores/cacheStore.js";
 import { useSessionStore } from "../stores/sessionStore.js";
 import { showFlashMessage } from "../utils/flashMessages.js";
 import { ignoreError } from "../utils/promises.js";
-import { openNotification } from "./useNotifications.js";
 
 /** Registers the device and shows each new notification as a flash message. */
 export function usePushMessages() {

@@ -3,7 +3,7 @@ import RankUpDialog from "../components/players/RankUpDialog.js";
 import { useAdapters } from "../contexts/DependenciesContext.js";
 import { getRankIndex } from "../functions/domain/ranks.js";
 import { showOverlay, useOverlayStore } from "../stores/overlayStore.js";
-import { useSessionStore } from "../stores/sessionStore.js";
+import { useIsServerReachable } from "../stores/sessionStore.js";
 import { useOwnProfile } from "./usePlayers.js";
 import { usePreferences } from "./usePreferences.js";
 
@@ -13,7 +13,7 @@ export function useRankCelebration() {
   const rank = useOwnProfile()?.rank;
   const [preferences, savePreferences] = usePreferences();
   const celebratedRank = preferences?.celebratedRank ?? rank;
-  const isServerReachable = useSessionStore((state) => state.isServerReachable);
+  const isServerReachable = useIsServerReachable();
   const hasOverlay = useOverlayStore((state) => state.element !== null);
 
   useEffect(() => {

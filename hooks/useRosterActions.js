@@ -19,8 +19,8 @@ export function useJoinButton(game) {
     }
   }
 
-  const joinWaitlist = useAction(() => joinGame(true));
-  const join = useAction(async () => {
+  const joinWaitlistAction = useAction(() => joinGame(true));
+  const joinAction = useAction(async () => {
     try {
       await joinGame(false);
     } catch (error) {
@@ -30,16 +30,16 @@ export function useJoinButton(game) {
         title: getErrorMessage(error),
         message: "Join the waitlist and you'll get a spot if someone drops out.",
         confirmLabel: "Join waitlist",
-        onConfirm: joinWaitlist.run,
+        onConfirm: joinWaitlistAction.run,
       });
     }
   });
 
   const isFull = countOpenSpots(game) === 0;
   return {
-    label: isFull && !join.isPending ? "Join waitlist" : "Join",
-    onPress: isFull ? joinWaitlist.run : join.run,
-    isPending: join.isPending || joinWaitlist.isPending,
+    label: isFull && !joinAction.isPending ? "Join waitlist" : "Join",
+    onPress: isFull ? joinWaitlistAction.run : joinAction.run,
+    isPending: joinAction.isPending || joinWaitlistAction.isPending,
     requiresNetwork: true,
   };
 }
@@ -47,7 +47,7 @@ export function useJoinButton(game) {
 /** Returns a function that asks whether to leave the game, and then leaves it. */
 export function useLeaveConfirmation(game) {
   const { gameService } = useServices();
-  const leave = useAction(() => gameService.leaveGame(game.id));
+  const leaveAction = useAction(() => gameService.leaveGame(game.id));
   const isWaitlisted = game.waitlistIds.includes(useUserId());
 
   return () =>
@@ -60,7 +60,7 @@ export function useLeaveConfirmation(game) {
       cancelLabel: "Stay",
       confirmLabel: "Leave",
       isDestructive: true,
-      onConfirm: leave.run,
+      onConfirm: leaveAction.run,
     });
 }
 

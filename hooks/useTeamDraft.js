@@ -11,7 +11,7 @@ import {
   swapTeamMembers,
 } from "../functions/domain/teams.js";
 import { cacheDocument, useCacheStore } from "../stores/cacheStore.js";
-import { useSessionStore } from "../stores/sessionStore.js";
+import { useIsServerReachable } from "../stores/sessionStore.js";
 import {
   createDraftFromGame,
   EMPTY_DRAFT,
@@ -36,11 +36,11 @@ export function useTeamDraft(game) {
     cacheDocument("teamDrafts", game.id, { ...draft, ...changes });
   }
 
-  const lock = useAction(async () => {
+  const lockAction = useAction(async () => {
     await gameService.lockTeams(game.id, { teams, guests });
     haptics.playSuccess();
   });
-  const unlock = useAction(async () => {
+  const unlockAction = useAction(async () => {
     updateDraft(createDraftFromGame(game));
     await gameService.unlockTeams(game.id);
   });
@@ -52,8 +52,8 @@ export function useTeamDraft(game) {
     ratingById,
     isLoadingRatings,
     lateIds: teams ? presentIds.filter((id) => !getTeamName(teams, id)) : [],
-    lock,
-    unlock,
+    lockAction,
+    unlockAction,
 
     setAttendance(userIds, isPresent) {
       const changes = Object.fromEntries(userIds.map((userId) => [userId, isPresent]));
@@ -89,10 +89,10 @@ export function useTeamDraft(game) {
 /** With no connection, a player whose profile is not cached counts as average. */
 function useRatings(userIds, guests) {
   const players = useCachedPlayers(userIds, { maxAgeMs: MINUTE_MS });
-  const isServerReachable = useSessionStore((state) => state.isServerReachable);
+  const isServerReachable = useIsServerReachable();
   const entries = userIds.map((userId, index) => [userId, players[index]?.rating ?? BASE_RATING]);
   return {
     ratingById: { ...Object.fromEntries(entries), ...getGuestRatings(guests) },
-    isLoadingRatings: Boolean(isServerReachable) && players.includes(undefined),
+    isLoadingRatings: isServerReachable && players.includes(undefined),
   };
 }

@@ -16,7 +16,7 @@ export function useUserLocation(moveMap) {
   const { device, location } = useAdapters();
   const { cityService } = useServices();
   const [status, setStatus] = useState("pending");
-  // False once the map is on the player or they have moved it, so a late answer leaves it alone.
+  // False after the first centring or a pan, so that a late response does not move the map.
   const shouldCenterRef = useRef(true);
 
   const centerOnCity = useCallback(async () => {
@@ -60,17 +60,17 @@ export function useUserLocation(moveMap) {
     if (hasFailed) centerOnCity();
   }, [hasFailed, centerOnCity]);
 
-  const needsSettings = status === "denied" || status === "disabled";
+  const isAccessDenied = status === "denied" || status === "disabled";
   useForegroundListener(async () => {
     if (status === "pending") return;
     const access = await location.getAccess();
-    if (needsSettings && access === "granted") shouldCenterRef.current = true;
+    if (isAccessDenied && access === "granted") shouldCenterRef.current = true;
     handleAccess(access);
   });
 
   return {
     hasFailed,
-    needsSettings,
+    isAccessDenied,
     openSettings: () => location.openSettings(status),
     cancelCentering() {
       shouldCenterRef.current = false;
@@ -78,7 +78,7 @@ export function useUserLocation(moveMap) {
     async centerOnPlayer() {
       const access = await location.requestAccess();
       shouldCenterRef.current = access === "granted";
-      if (access !== "granted" && needsSettings) location.openSettings(access);
+      if (access !== "granted" && isAccessDenied) location.openSettings(access);
       await handleAccess(access);
     },
   };

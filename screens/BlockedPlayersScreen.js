@@ -30,7 +30,7 @@ export default function BlockedPlayersScreen() {
 
 function BlockedPlayerRow({ userId }) {
   const player = useCachedPlayer(userId);
-  const { unblock } = useBlock(player);
+  const { unblockAction } = useBlock(player);
   return (
     <PlayerRow
       player={player}
@@ -40,8 +40,8 @@ function BlockedPlayerRow({ userId }) {
           aria-label={`Unblock ${player.displayName}`}
           variant="secondary"
           isCompact
-          isPending={unblock.isPending}
-          onPress={unblock.run}
+          isPending={unblockAction.isPending}
+          onPress={unblockAction.run}
         />
       }
     />

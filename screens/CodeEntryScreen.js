@@ -19,8 +19,8 @@ export default function CodeEntryScreen({ route }) {
   const form = useForm({ defaultValues: { code: "" } });
   const { remainingSeconds, restartCountdown } = useCountdown(SIGN_IN_CODE_INTERVAL_MS);
 
-  const signIn = useFormAction(form, ({ code }) => authService.signInWithCode(email, code));
-  const resend = useAction(async () => {
+  const signInAction = useFormAction(form, ({ code }) => authService.signInWithCode(email, code));
+  const resendAction = useAction(async () => {
     await authService.requestCode(email);
     form.reset();
     restartCountdown();
@@ -35,16 +35,16 @@ export default function CodeEntryScreen({ route }) {
           title="Check your e-mail"
           subtitle={`Enter the code we sent to ${email}. It works for 10 minutes.`}
         />
-        <CodeField control={form.control} onComplete={signIn.run} />
+        <CodeField control={form.control} onComplete={signInAction.run} />
         <Button
           label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : "Resend code"}
           variant="link"
           isDisabled={remainingSeconds > 0}
-          isPending={resend.isPending}
-          onPress={resend.run}
+          isPending={resendAction.isPending}
+          onPress={resendAction.run}
         />
       </ScrollContent>
-      <SubmitBar label="Sign in" action={signIn} />
+      <SubmitBar label="Sign in" action={signInAction} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import DuplicateCourtCard from "../components/courts/DuplicateCourtCard.js";
 import PositionField from "../components/courts/PositionField.js";
 import { parseAddress, parseCourtName, SURFACES } from "../functions/domain/court.js";
 import { MAX_HOOP_COUNT, MIN_HOOP_COUNT } from "../functions/domain/limits.js";
-import { formatCount } from "../functions/domain/text.js";
+import { formatCount } from "../functions/domain/textFormat.js";
 import { useCourtForm } from "../hooks/useCourtForm.js";
 import { useCachedCourts } from "../hooks/useCourts.js";
 import { useMapOrigin } from "../hooks/useMapView.js";
@@ -21,7 +21,7 @@ export default function CourtFormScreen({ route }) {
   const { courtId, isForGame } = route.params ?? {};
   const [court] = useCachedCourts([courtId]);
   const origin = useMapOrigin();
-  const { control, save, selectCourt } = useCourtForm({ court, isForGame });
+  const { control, saveAction, selectCourt } = useCourtForm({ court, isForGame });
   const position = useWatch({ control, name: "position" });
 
   return (
@@ -29,7 +29,7 @@ export default function CourtFormScreen({ route }) {
       <ScreenHeader title={court ? "Edit court" : "Add court"} />
       <ScrollContent>
         <PositionField control={control} initialCenter={court ?? origin} />
-        {position && !court && !save.isPending && (
+        {position && !court && !saveAction.isPending && (
           <DuplicateCourtCard position={position} onSelect={selectCourt} />
         )}
         <TextField
@@ -78,7 +78,11 @@ export default function CourtFormScreen({ route }) {
           autoCapitalize="words"
         />
       </ScrollContent>
-      <SubmitBar label="Save court" action={save} offlineHint="Reconnect to save the court." />
+      <SubmitBar
+        label="Save court"
+        action={saveAction}
+        offlineHint="Reconnect to save the court."
+      />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import CourtRow from "../components/courts/CourtRow.js";
 import { useLoadedCourts } from "../hooks/useCourts.js";
 import { useMapOrigin } from "../hooks/useMapView.js";
 import { layout } from "../styles/layout.js";
-import { filterCourtsByText } from "../utils/courtText.js";
+import { filterCourtsByText } from "../utils/courtSearch.js";
 
 export default function CourtPickerScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");

@@ -14,7 +14,7 @@ export default function EditProfileScreen({ navigation }) {
   const profile = useOwnProfile();
   const { form, saveProfile } = useProfileForm();
   const allowExit = useDiscardGuard(form);
-  const save = useFormAction(form, async (values) => {
+  const saveAction = useFormAction(form, async (values) => {
     await saveProfile(values);
     allowExit();
     navigation.goBack();
@@ -32,7 +32,7 @@ export default function EditProfileScreen({ navigation }) {
           />
         )}
       </ScrollContent>
-      <SubmitBar label="Save profile" action={save} />
+      <SubmitBar label="Save profile" action={saveAction} />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export default function EmailSignInScreen({ navigation }) {
     navigation.navigate("CodeEntry", { email: parseEmail(email) });
   }
 
-  const sendCode = useFormAction(form, async (values) => {
+  const sendCodeAction = useFormAction(form, async (values) => {
     await authService.requestCode(values.email);
     openCodeEntry(values);
   });
@@ -44,7 +44,7 @@ export default function EmailSignInScreen({ navigation }) {
           autoCorrect={false}
           inputMode="email"
           enterKeyHint="send"
-          onSubmitEditing={sendCode.run}
+          onSubmitEditing={sendCodeAction.run}
         />
         <Button
           label="I already have a code"
@@ -52,7 +52,7 @@ export default function EmailSignInScreen({ navigation }) {
           onPress={form.handleSubmit(openCodeEntry)}
         />
       </ScrollContent>
-      <SubmitBar label="Send code" action={sendCode} />
+      <SubmitBar label="Send code" action={sendCodeAction} />
     </Screen>
   );
 }

@@ -10,7 +10,8 @@ import { CARD_SKELETON } from "../components/common/Skeleton.js";
 import FeedCard from "../components/players/FeedCard.js";
 import FollowButton from "../components/players/FollowButton.js";
 import PlayerRow from "../components/players/PlayerRow.js";
-import { useFeed, useSuggestedPlayers } from "../hooks/useFollows.js";
+import { useFeed } from "../hooks/useActivities.js";
+import { useSuggestedPlayers } from "../hooks/useSuggestedPlayers.js";
 import { layout } from "../styles/layout.js";
 
 export default function FeedScreen({ navigation }) {

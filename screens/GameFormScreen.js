@@ -38,7 +38,7 @@ function useNearestCourtId() {
 function GameForm({ game, courtId }) {
   const courtResource = useLiveCourt(courtId);
   const court = courtResource.data;
-  const { control, timeZone, save } = useGameForm({ game, court });
+  const { control, timeZone, saveAction } = useGameForm({ game, court });
   // The start is picked in the court's time zone, so the fields wait for a chosen court to load.
   if (courtId && court === undefined) {
     return <PlaceholderScreen resource={courtResource} subject="Court" />;
@@ -66,7 +66,7 @@ function GameForm({ game, courtId }) {
       </ScrollContent>
       <SubmitBar
         label={game ? "Save changes" : "Create game"}
-        action={save}
+        action={saveAction}
         isDisabled={!court}
         hint={!court && "Choose a court first."}
         offlineHint="Reconnect to save the game."

@@ -9,7 +9,7 @@ import NearbyGameList from "../components/map/NearbyGameList.js";
 import ViewToggle from "../components/map/ViewToggle.js";
 import { useClock } from "../contexts/ClockContext.js";
 import { getSum } from "../functions/domain/lists.js";
-import { formatCount } from "../functions/domain/text.js";
+import { formatCount } from "../functions/domain/textFormat.js";
 import { useFullScreen } from "../hooks/useFullScreen.js";
 import { usePendingGameLink } from "../hooks/useGameLinks.js";
 import { useKeyboardVisibility } from "../hooks/useKeyboardVisibility.js";
@@ -23,17 +23,17 @@ export default function MapScreen() {
   const { currentTimeMs } = useClock();
   const mapView = useMapView();
   const location = useUserLocation(mapView.moveMap);
-  const content = useMapContent(mapView.region);
+  const mapContent = useMapContent(mapView.region);
   const [isList, setIsList] = useState(false);
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const isKeyboardVisible = useKeyboardVisibility();
   usePendingGameLink();
-  const bannerProps = getBannerProps(content, location);
+  const bannerProps = getBannerProps(mapContent, location);
 
   return (
     <Screen isFullBleed={isFullScreen}>
       {!isFullScreen && (
-        <TabHeader overline={mapView.areaLabel} title={formatTitle(content, currentTimeMs)}>
+        <TabHeader overline={mapView.areaLabel} title={formatTitle(mapContent, currentTimeMs)}>
           <ViewToggle isList={isList} onChange={setIsList} />
         </TabHeader>
       )}
@@ -47,14 +47,14 @@ export default function MapScreen() {
         <View aria-hidden={isList} style={[StyleSheet.absoluteFill, isList && styles.hidden]}>
           <CourtMap
             mapView={mapView}
-            content={content}
+            mapContent={mapContent}
             location={location}
             isFullScreen={isFullScreen}
             onFullScreenChange={setIsFullScreen}
           />
-          {!isFullScreen && !isKeyboardVisible && <CourtCarousel content={content} />}
+          {!isFullScreen && !isKeyboardVisible && <CourtCarousel mapContent={mapContent} />}
         </View>
-        {isList && <NearbyGameList content={content} onShowMap={() => setIsList(false)} />}
+        {isList && <NearbyGameList mapContent={mapContent} onShowMap={() => setIsList(false)} />}
       </View>
     </Screen>
   );
@@ -69,17 +69,17 @@ function formatTitle({ summaries, games, hasLoaded }, currentTimeMs) {
   return hasLoaded ? "No games yet" : "Find a game";
 }
 
-function getBannerProps(content, location) {
-  if (content.error) {
+function getBannerProps(mapContent, location) {
+  if (mapContent.error) {
     return {
       isWarning: true,
       icon: "alert-circle",
       message: "This area didn't load",
       actionLabel: "Retry",
-      onAction: content.retry,
+      onAction: mapContent.retry,
     };
   }
-  if (location.needsSettings) {
+  if (location.isAccessDenied) {
     return {
       icon: "location-outline",
       message: "Location is off",

@@ -32,7 +32,7 @@ export default function PlayerScreen({ route }) {
 function PlayerProfile({ player }) {
   const navigation = useNavigation();
   const isSelf = player.id === useUserId();
-  const { isBlocked, confirmBlock, unblock } = useBlock(player);
+  const { isBlocked, confirmBlock, unblockAction } = useBlock(player);
   const menuItems = [
     {
       icon: "flag-outline",
@@ -68,7 +68,7 @@ function PlayerProfile({ player }) {
         )}
         {isSelf && <AccountSettings />}
       </ScrollContent>
-      {isBlocked && <SubmitBar label="Unblock" variant="secondary" action={unblock} />}
+      {isBlocked && <SubmitBar label="Unblock" variant="secondary" action={unblockAction} />}
       {!isSelf && !isBlocked && (
         <BottomBar offlineHint="Reconnect to follow or unfollow.">
           <FollowButton player={player} />

@@ -11,7 +11,7 @@ import { useProfileForm } from "../hooks/useProfileForm.js";
 export default function ProfileSetupScreen() {
   const { authService } = useServices();
   const { form, saveProfile } = useProfileForm();
-  const save = useFormAction(form, saveProfile);
+  const saveAction = useFormAction(form, saveProfile);
   return (
     <Screen>
       <TabHeader overline="Welcome to Rimside" title="Set up your profile" />
@@ -21,7 +21,7 @@ export default function ProfileSetupScreen() {
       </ScrollContent>
       <SubmitBar
         label="Save profile"
-        action={save}
+        action={saveAction}
         hint="Your level keeps your first teams fair."
       />
     </Screen>

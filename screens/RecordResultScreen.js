@@ -17,7 +17,7 @@ import ActiveGameGuard from "../components/games/ActiveGameGuard.js";
 import { useServices } from "../contexts/DependenciesContext.js";
 import { isGameCounted } from "../functions/domain/outcomes.js";
 import { NO_SHOW_PENALTY, WINNERS } from "../functions/domain/rating.js";
-import { formatList } from "../functions/domain/text.js";
+import { formatList } from "../functions/domain/textFormat.js";
 import { useAction } from "../hooks/useAction.js";
 import { useNoShows } from "../hooks/useNoShows.js";
 import { useTeamMembers } from "../hooks/useTeamMembers.js";
@@ -60,7 +60,7 @@ function ResultForm({ game }) {
   const { gameService } = useServices();
   const [winner, setWinner] = useState(null);
   const noShows = useNoShows(game);
-  const record = useAction(async () => {
+  const recordAction = useAction(async () => {
     await gameService.recordResult(game.id, winner);
     navigation.popTo("GameDetail", { gameId: game.id });
   });
@@ -72,7 +72,7 @@ function ResultForm({ game }) {
       message: describeConsequences(game, noShows.data),
       cancelLabel: "Go back",
       confirmLabel: "Confirm",
-      onConfirm: record.run,
+      onConfirm: recordAction.run,
     });
   }
 
@@ -97,7 +97,7 @@ function ResultForm({ game }) {
       </ScrollContent>
       <SubmitBar
         label="Save result"
-        action={record}
+        action={recordAction}
         onPress={confirmResult}
         isDisabled={!winner || !noShows.data}
         hint={!winner && "Pick the winner or a draw."}

@@ -31,7 +31,7 @@ export default function ReportScreen({ navigation, route }) {
   const form = useForm({ defaultValues: { reason: null, comment: "" } });
   const allowExit = useDiscardGuard(form);
 
-  const send = useFormAction(form, async (values) => {
+  const sendAction = useFormAction(form, async (values) => {
     await safetyService.createReport({ ...values, targetType, targetId, requestId });
     allowExit();
     navigation.goBack();
@@ -53,7 +53,7 @@ export default function ReportScreen({ navigation, route }) {
           multiline
         />
       </ScrollContent>
-      <SubmitBar label="Send report" action={send} />
+      <SubmitBar label="Send report" action={sendAction} />
     </Screen>
   );
 }

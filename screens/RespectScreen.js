@@ -48,7 +48,7 @@ function RespectForm({ game, participation: { userId, team, respectedIds } }) {
   const isOpen = isRespectWindowOpen(game, currentTimeMs);
   const remainingTime = formatDuration(getRespectDeadlineMs(game) - currentTimeMs);
 
-  const submit = useAction(async () => {
+  const submitAction = useAction(async () => {
     await gameService.giveRespect(game.id, respects);
     navigation.popTo("GameDetail", { gameId: game.id });
     showSuccess("Respect given");
@@ -90,7 +90,7 @@ function RespectForm({ game, participation: { userId, team, respectedIds } }) {
       <SubmitBar
         label="Give respect"
         icon="ribbon"
-        action={submit}
+        action={submitAction}
         isDisabled={!isOpen || respects.length === 0}
         hint={
           isAtLimit

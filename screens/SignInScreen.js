@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../components/common/AppText.js";
 import Button from "../components/common/Button.js";
 import Logo from "../components/common/Logo.js";
-import { TopInset } from "../components/common/Screen.js";
 import ScrollContent from "../components/common/ScrollContent.js";
+import TopInset from "../components/common/TopInset.js";
 import CourtBackground from "../components/courts/CourtBackground.js";
 import GamePreviewCard from "../components/games/GamePreviewCard.js";
 import { useProviderSignIn } from "../hooks/useAccountActions.js";
@@ -13,7 +13,7 @@ import { layout } from "../styles/layout.js";
 import { colors, spacing } from "../styles/theme.js";
 
 export default function SignInScreen({ navigation }) {
-  const { google, apple } = useProviderSignIn();
+  const { googleAction, appleAction } = useProviderSignIn();
   const shareCode = useSessionStore((state) => state.pendingShareCode);
 
   return (
@@ -36,18 +36,18 @@ export default function SignInScreen({ navigation }) {
           icon="logo-apple"
           variant="light"
           requiresNetwork
-          isPending={apple.isPending}
-          isDisabled={google.isPending}
-          onPress={apple.run}
+          isPending={appleAction.isPending}
+          isDisabled={googleAction.isPending}
+          onPress={appleAction.run}
         />
         <Button
           label="Continue with Google"
           icon="logo-google"
           variant="light"
           requiresNetwork
-          isPending={google.isPending}
-          isDisabled={apple.isPending}
-          onPress={google.run}
+          isPending={googleAction.isPending}
+          isDisabled={appleAction.isPending}
+          onPress={googleAction.run}
         />
         <Button
           label="Continue with e-mail"

@@ -6,7 +6,7 @@ export function createConnectionService({ firestore }) {
     setNetworkEnabled: (isEnabled) =>
       isEnabled ? enableNetwork(firestore) : disableNetwork(firestore),
 
-    /** Reports whether Firestore reaches its server. It shares the profile's listener, so it is free. */
+    /** Reports whether Firestore reaches its server. It shares the profile's listener, so it costs no read. */
     subscribeToReachability: (userId, { onData, onError }) =>
       onSnapshot(
         doc(firestore, "users", userId),

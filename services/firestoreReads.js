@@ -25,7 +25,7 @@ export function subscribeToQuery(source, { onData, onError }) {
   );
 }
 
-/** Emits the concatenated results of `sources`, once each of them has answered. */
+/** Emits the concatenated results of `sources`, once each has emitted a snapshot. */
 export function subscribeToQueries(sources, { onData, onError }) {
   const results = sources.map(() => null);
   const unsubscribeFunctions = sources.map((source, index) =>

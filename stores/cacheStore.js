@@ -50,7 +50,7 @@ export function cacheQueryResults(tableName, documents, matchesQuery) {
 
 /**
  * Keeps query results from removing a document until the returned function is called. A document
- * with its own listener is about to be updated, and would otherwise vanish for one render.
+ * with its own listener is about to be updated, and would otherwise be missing for one render.
  */
 export function retainDocument(tableName, id) {
   const path = `${tableName}/${id}`;

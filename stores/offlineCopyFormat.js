@@ -1,6 +1,5 @@
-import { ACTIVE_STATUSES } from "../functions/domain/gameStatus.js";
 import { sortByNumber } from "../functions/domain/lists.js";
-import { getMemberIds } from "../functions/domain/roster.js";
+import { isOwnActiveGame } from "../functions/domain/roster.js";
 import { HISTORY_LIST_ID, NOTIFICATION_LIST_ID, PAGE_SIZE } from "../utils/pages.js";
 
 // Changing the stored shape needs a new version, and a migration in parseOfflineCopy.
@@ -59,11 +58,9 @@ export function parseOfflineCopy(text) {
 }
 
 function getEssentialIds({ games }, ownerId) {
-  const ownGames = Object.values(games).filter(
-    (game) => game && ACTIVE_STATUSES.includes(game.status) && getMemberIds(game).includes(ownerId),
-  );
-  const gameIds = ownGames.flatMap((game) => [game.id, game.courtId, ...game.playerIds]);
-  return new Set([ownerId, HISTORY_LIST_ID, NOTIFICATION_LIST_ID, ...gameIds]);
+  const ownGames = Object.values(games).filter((game) => game && isOwnActiveGame(game, ownerId));
+  const referencedIds = ownGames.flatMap((game) => [game.id, game.courtId, ...game.playerIds]);
+  return new Set([ownerId, HISTORY_LIST_ID, NOTIFICATION_LIST_ID, ...referencedIds]);
 }
 
 function keepFirstPage({ items, hasMore }) {

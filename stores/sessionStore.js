@@ -7,7 +7,7 @@ export const useSessionStore = create(() => ({
   isConfirmed: false,
   /** Whether the device has a network. */
   isOnline: true,
-  /** Whether Firestore gets through that network. Null until known. */
+  /** Whether Firestore is connected to its server. Null until known. */
   isServerReachable: null,
   /** The last time at which the cache is known to have matched the server. */
   syncedAtMs: null,
@@ -23,6 +23,14 @@ export function useUserId() {
 
 export function useIsOnline() {
   return useSessionStore((state) => state.isOnline);
+}
+
+export function useIsServerReachable() {
+  return useSessionStore((state) => state.isServerReachable === true);
+}
+
+export function useUserPosition() {
+  return useSessionStore((state) => state.userPosition);
 }
 
 export function setServerReachable(isServerReachable) {

@@ -97,10 +97,6 @@ export const typography = {
 
 /** Returns a six-digit hex `color` at an `opacity` from 0 to 1. */
 export function applyOpacity(color, opacity) {
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, "0")
-  );
+  const alpha = Math.round(opacity * 255);
+  return color + alpha.toString(16).padStart(2, "0");
 }

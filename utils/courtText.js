@@ -1,4 +1,4 @@
-import { formatCount, getSearchKey } from "../functions/domain/text.js";
+import { formatCount } from "../functions/domain/textFormat.js";
 
 const METERS_PER_MILE = 1609.344;
 
@@ -22,13 +22,4 @@ export function formatDistance(meters, usesMiles) {
   if (!usesMiles && meters < 995) return `${Math.round(meters / 10) * 10}\u00A0m`;
   const distance = meters / (usesMiles ? METERS_PER_MILE : 1000);
   return `${distance.toFixed(distance < 10 ? 1 : 0)}\u00A0${usesMiles ? "mi" : "km"}`;
-}
-
-/** Returns the courts whose name or address contains every word of `text`. */
-export function filterCourtsByText(courts, text) {
-  const words = getSearchKey(text).split(" ");
-  return courts.filter(({ name, address }) => {
-    const courtKey = getSearchKey(`${name} ${address ?? ""}`);
-    return words.every((word) => courtKey.includes(word));
-  });
 }

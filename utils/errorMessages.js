@@ -50,7 +50,7 @@ const MESSAGE_BY_REASON = {
   profile_required: "Set up your profile first.",
   provider_rejected: "That sign-in didn't go through. Try again.",
   rate_limited: ({ retryAfterMs }) =>
-    `You've reached the limit for now. Try again in ${formatWait(retryAfterMs)}.`,
+    `You've reached the limit for now. Try again in ${formatRetryDelay(retryAfterMs)}.`,
   respect_limit: `You can give respect to ${limits.MAX_RESPECTS_PER_GAME} players a game.`,
   respect_recipient_invalid: "Respect goes to other players who were there.",
   respect_window_closed: "Respect closed 48 hours after the game.",
@@ -94,20 +94,6 @@ export function getErrorMessage(error) {
   return typeof message === "function" ? message(error.details) : message;
 }
 
-/** Converts a domain function that throws a RuleError to the `rules` of a form field. */
-export function createFieldRules(parseValue) {
-  return {
-    validate(value) {
-      try {
-        parseValue(value);
-        return true;
-      } catch (error) {
-        return getErrorMessage(error);
-      }
-    },
-  };
-}
-
-function formatWait(waitMs) {
-  return waitMs < MINUTE_MS ? `${Math.ceil(waitMs / SECOND_MS)} s` : formatDuration(waitMs);
+function formatRetryDelay(delayMs) {
+  return delayMs < MINUTE_MS ? `${Math.ceil(delayMs / SECOND_MS)} s` : formatDuration(delayMs);
 }

@@ -1,6 +1,6 @@
+import { isGameToday } from "../functions/domain/gameStatus.js";
 import { getDayOffset, getLocalDate } from "../functions/domain/localTime.js";
 import { countOpenSpots } from "../functions/domain/roster.js";
-import { isGameToday } from "./mapMarkers.js";
 
 export const NO_FILTERS = { day: null, format: null, hasOpenSpots: false };
 

@@ -27,7 +27,7 @@ export function getInitialGameValues({ game, timeZone, currentTimeMs }) {
   };
 }
 
-/** Returns the first whole hour this evening that leaves time to gather, or tomorrow evening. */
+/** Returns today's first whole evening hour past `DEFAULT_LEAD_TIME_MS`, or else tomorrow's. */
 function getDefaultStart(timeZone, currentTimeMs) {
   const earliestMs = currentTimeMs + DEFAULT_LEAD_TIME_MS;
   const earliest = getLocalFields(earliestMs, timeZone);

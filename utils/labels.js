@@ -1,4 +1,4 @@
-import { formatCount, formatList } from "../functions/domain/text.js";
+import { formatCount, formatList } from "../functions/domain/textFormat.js";
 
 export const LEVEL_DESCRIPTIONS = {
   1: "Beginner: playing the first few games.",

@@ -1,14 +1,9 @@
 import Supercluster from "supercluster";
-import { getDayOffset } from "../functions/domain/localTime.js";
+import { isGameToday } from "../functions/domain/gameStatus.js";
 
 // Pins closer than about a seventh of the map's width merge.
 const CLUSTER_OPTIONS = { extent: 360, radius: 50, maxZoom: 16 };
 const WORLD_BOX = [-180, -90, 180, 90];
-
-export function isGameToday(game, currentTimeMs) {
-  // A game that began before midnight and is still running counts as today's.
-  return getDayOffset(game.startAtMs, currentTimeMs, game.timeZone) <= 0;
-}
 
 /** Returns a pin's badge: today's count if there are games today, otherwise the later games'. */
 export function getGameBadge(games, currentTimeMs) {

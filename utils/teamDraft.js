@@ -3,10 +3,10 @@ import { omitItems } from "../functions/domain/lists.js";
 import { getPresentIds } from "../functions/domain/roster.js";
 import { getEligibleIds, getTeamMemberIds } from "../functions/domain/teams.js";
 
-/** `attendanceById` holds only the organiser's own ticks; everyone else follows their check-in. */
+/** `attendanceById` holds only the organiser's overrides. Other players default to their check-in. */
 export const EMPTY_DRAFT = { attendanceById: {}, guests: [], teams: null, shownKeys: [] };
 
-/** Returns the ticked players in join order, then the guests. */
+/** Returns the ids of the present players in join order, then the guests. */
 export function getDraftPresentIds(draft, game) {
   const isPresent = (userId) => draft.attendanceById[userId] ?? game.checkedInIds.includes(userId);
   return [...getEligibleIds(game).filter(isPresent), ...draft.guests.map((guest) => guest.id)];

@@ -4,7 +4,7 @@ import { SIGN_IN_CODE_LENGTH } from "../../functions/domain/limits.js";
 import { extractDigits, parseSignInCode } from "../../functions/domain/signIn.js";
 import { layout } from "../../styles/layout.js";
 import { colors, radii } from "../../styles/theme.js";
-import { createFieldRules } from "../../utils/errorMessages.js";
+import { createFieldRules } from "../../utils/fieldRules.js";
 import AppText from "../common/AppText.js";
 import Field from "../common/Field.js";
 
@@ -18,10 +18,8 @@ export default function CodeField({ control, onComplete }) {
   function handleChangeText(text) {
     const digits = extractDigits(text);
     // Past six digits, the player is typing or pasting a new code after a refused one.
-    const code = (digits.length > SIGN_IN_CODE_LENGTH ? digits.slice(value.length) : digits).slice(
-      0,
-      SIGN_IN_CODE_LENGTH,
-    );
+    const newDigits = digits.length > SIGN_IN_CODE_LENGTH ? digits.slice(value.length) : digits;
+    const code = newDigits.slice(0, SIGN_IN_CODE_LENGTH);
     onChange(code);
     if (code.length === SIGN_IN_CODE_LENGTH && code !== value) onComplete();
   }

@@ -6,7 +6,7 @@ import { spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import Button from "./Button.js";
 import IconDisc from "./IconDisc.js";
-import { Dialog } from "./OverlayFrame.js";
+import { Dialog } from "./OverlayPanels.js";
 
 /** Asks a question. The dialog shows progress until `onConfirm`, which must not reject, settles. */
 export function showConfirmation(props) {

@@ -2,7 +2,7 @@ import { hideOverlay, showOverlay } from "../../stores/overlayStore.js";
 import Button from "./Button.js";
 import IconButton from "./IconButton.js";
 import ListRow from "./ListRow.js";
-import { Sheet } from "./OverlayFrame.js";
+import { Sheet } from "./OverlayPanels.js";
 
 /** Opens a sheet of `items`, which are ListRow props. A falsy item is left out. */
 export default function MenuButton({ items }) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Modal, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "../../hooks/useReducedMotion.js";
-import { colors, radii, spacing } from "../../styles/theme.js";
+import { colors, spacing } from "../../styles/theme.js";
 
 const FADE_DURATION_MS = 140;
 
@@ -40,39 +40,7 @@ export default function OverlayFrame({ onDismiss, children }) {
   );
 }
 
-export function Dialog({ children }) {
-  return <Panel style={styles.dialog}>{children}</Panel>;
-}
-
-export function Sheet({ children }) {
-  return <Panel style={styles.sheet}>{children}</Panel>;
-}
-
-function Panel({ style, children }) {
-  return (
-    <View testID="overlay" style={[styles.panel, style]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.panelContent}
-      >
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   content: { flex: 1, padding: spacing.gutter, pointerEvents: "box-none" },
-  panel: {
-    flexShrink: 1,
-    borderRadius: radii.dialog,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.surface,
-  },
-  dialog: { marginVertical: "auto" },
-  sheet: { marginTop: "auto" },
-  panelContent: { gap: spacing.gap, padding: spacing.large },
 });

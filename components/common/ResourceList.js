@@ -23,11 +23,11 @@ export default function ResourceList({ resource, renderItem, header, emptyState,
         </View>
       }
       ListFooterComponent={
-        resource.isLoadingMore ? (
+        resource.isLoadingNextPage ? (
           <ActivityIndicator aria-label="Loading more" color={colors.accent} />
         ) : null
       }
-      onEndReached={resource.loadMore}
+      onEndReached={resource.loadNextPage}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={{ paddingBottom }}

@@ -1,10 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../styles/layout.js";
 import { applyOpacity, colors } from "../../styles/theme.js";
 import Backdrop from "./Backdrop.js";
-import ConnectionBanner from "./ConnectionBanner.js";
+import TopInset from "./TopInset.js";
 
 /** The frame of every screen. One with `isFullBleed` draws under the status bar and adds its own TopInset. */
 export default function Screen({ isFullBleed = false, children }) {
@@ -17,15 +17,6 @@ export default function Screen({ isFullBleed = false, children }) {
       </KeyboardAvoidingView>
       {isFullBleed && <StatusBarScrim />}
     </Backdrop>
-  );
-}
-
-/** The status bar's space, and the Offline banner when there is one. */
-export function TopInset() {
-  return (
-    <View style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ConnectionBanner />
-    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 import { countCodePoints } from "../../functions/domain/text.js";
 import { colors, radii, spacing } from "../../styles/theme.js";
-import { createFieldRules } from "../../utils/errorMessages.js";
+import { createFieldRules } from "../../utils/fieldRules.js";
 import AppText from "./AppText.js";
 import Field from "./Field.js";
 

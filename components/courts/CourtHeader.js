@@ -11,10 +11,10 @@ import { joinDetails } from "../../utils/labels.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
 import MenuButton from "../common/MenuButton.js";
-import { TopInset } from "../common/Screen.js";
 import ScreenHeader from "../common/ScreenHeader.js";
 import SectionHeader from "../common/SectionHeader.js";
 import Tag from "../common/Tag.js";
+import TopInset from "../common/TopInset.js";
 import Touchable from "../common/Touchable.js";
 import CourtBackground from "./CourtBackground.js";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useAdapters } from "../../contexts/DependenciesContext.js";
-import { useSessionStore } from "../../stores/sessionStore.js";
+import { useUserPosition } from "../../stores/sessionStore.js";
 import { colors, radii, spacing } from "../../styles/theme.js";
 import { BLOCK_SPAN, createRegion } from "../../utils/regions.js";
 import Button from "../common/Button.js";
@@ -13,7 +13,7 @@ import SatelliteButton from "../map/SatelliteButton.js";
 /** A map on which a tap drops the court's pin. */
 export default function PositionField({ control, initialCenter }) {
   const { MapView, MapMarker } = useAdapters();
-  const userPosition = useSessionStore((state) => state.userPosition);
+  const userPosition = useUserPosition();
   const [region, setRegion] = useState(() => createRegion(initialCenter, BLOCK_SPAN));
   const [isSatellite, setIsSatellite] = useState(false);
   const {

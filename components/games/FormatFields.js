@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 import { FORMATS, getMinCapacity } from "../../functions/domain/gameSettings.js";
 import { MAX_CAPACITY } from "../../functions/domain/limits.js";
-import { formatCount } from "../../functions/domain/text.js";
+import { formatCount } from "../../functions/domain/textFormat.js";
 import { getCapacityForFormat } from "../../utils/gameForm.js";
 import ChipGroup from "../common/ChipGroup.js";
 import Field from "../common/Field.js";

@@ -9,7 +9,7 @@ import Banner from "../common/Banner.js";
 export default function GameNotice({ game }) {
   const userId = useUserId();
   const { currentTimeMs } = useClock();
-  const checkIn = useCheckInButton(game);
+  const checkInProps = useCheckInButton(game);
   const isCheckedIn = game.checkedInIds.includes(userId);
 
   if (game.status === "cancelled") {
@@ -21,8 +21,8 @@ export default function GameNotice({ game }) {
       <Banner
         icon="people"
         message="Form teams so that this game counts for ranks and respect."
-        actionLabel={!isCheckedIn && !checkIn.isPending && checkIn.label}
-        onAction={checkIn.onPress}
+        actionLabel={!isCheckedIn && !checkInProps.isPending && checkInProps.label}
+        onAction={checkInProps.onPress}
       />
     );
   }

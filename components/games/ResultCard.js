@@ -24,14 +24,14 @@ export default function ResultCard({ game }) {
           />
         }
         title={game.winner ? formatWinner(game.winner) : "No result recorded"}
-        subtitle={participation && formatEarnings(game, participation)}
+        subtitle={participation && formatPointChanges(game, participation)}
         trailing={participation && game.winner && <Tag {...getOutcomeTag(game, participation)} />}
       />
     </Card>
   );
 }
 
-function formatEarnings(game, { state, ratingChange }) {
+function formatPointChanges(game, { state, ratingChange }) {
   const lines = [
     ratingChange ? `Your rating ${formatSignedNumber(ratingChange)}` : "Your rating is unchanged",
     state === "present" && isGameCounted(game) && `${POINTS_PER_GAME} rank points for playing`,

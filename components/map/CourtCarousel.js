@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-import { getDistanceMeters } from "../../functions/domain/geography.js";
+import { sortByDistance } from "../../functions/domain/geography.js";
 import { sortByNumber } from "../../functions/domain/lists.js";
 import { useMapOrigin } from "../../hooks/useMapView.js";
 import { useIsOnline } from "../../stores/sessionStore.js";
@@ -17,15 +17,14 @@ import CourtCard from "./CourtCard.js";
 const MIN_WINDOW_HEIGHT_FOR_IMAGES = 720;
 
 /** The panel under the map. Its height is constant, because resizing the map changes its region. */
-export default function CourtCarousel({ content }) {
+export default function CourtCarousel({ mapContent }) {
   const navigation = useNavigation();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const imageHeight = windowHeight / fontScale >= MIN_WINDOW_HEIGHT_FOR_IMAGES ? 72 : 0;
   const cardHeight = imageHeight + 24 + 60 * Math.min(fontScale, 2);
   const origin = useMapOrigin();
-  const { courts, gamesByCourtId } = content;
-  const nearestFirst = sortByNumber(courts, (court) => getDistanceMeters(origin, court));
-  const sortedCourts = sortByNumber(nearestFirst, (court) =>
+  const { courts, gamesByCourtId } = mapContent;
+  const sortedCourts = sortByNumber(sortByDistance(courts, origin), (court) =>
     gamesByCourtId.has(court.id) ? 0 : 1,
   );
 
@@ -61,15 +60,19 @@ export default function CourtCarousel({ content }) {
             contentContainerStyle={[layout.gutters, styles.cards]}
           />
         ) : (
-          <CarouselPlaceholder content={content} height={cardHeight} hasLogo={imageHeight > 0} />
+          <CarouselPlaceholder
+            mapContent={mapContent}
+            height={cardHeight}
+            hasLogo={imageHeight > 0}
+          />
         )}
       </View>
     </View>
   );
 }
 
-function CarouselPlaceholder({ content, height, hasLogo }) {
-  const text = getPlaceholderText(content, useIsOnline());
+function CarouselPlaceholder({ mapContent, height, hasLogo }) {
+  const text = getPlaceholderText(mapContent, useIsOnline());
   return (
     <View style={[layout.fill, layout.gutters, text && layout.center]}>
       {text ? (

@@ -1,19 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { ActivityIndicator, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAdapters } from "../../contexts/DependenciesContext.js";
 import { getStoredMapView } from "../../hooks/useMapView.js";
-import { useIsOnline, useSessionStore } from "../../stores/sessionStore.js";
+import { useUserPosition } from "../../stores/sessionStore.js";
 import { layout } from "../../styles/layout.js";
 import { mapColors } from "../../styles/mapStyle.js";
 import { colors, radii, spacing } from "../../styles/theme.js";
 import { CITY_SPAN, createRegion, scaleRegion } from "../../utils/regions.js";
 import AppText from "../common/AppText.js";
-import Button from "../common/Button.js";
 import IconButton from "../common/IconButton.js";
-import { TopInset } from "../common/Screen.js";
 import SearchField from "../common/SearchField.js";
+import TopInset from "../common/TopInset.js";
+import NewGameButton from "../games/NewGameButton.js";
 import CourtMarkers from "./CourtMarkers.js";
 import MapSearchResults from "./MapSearchResults.js";
 import SatelliteButton from "./SatelliteButton.js";
@@ -21,10 +20,16 @@ import SatelliteButton from "./SatelliteButton.js";
 const CLUSTER_ZOOM_SCALE = 1 / 3;
 
 /** The map card with its search box and controls. */
-export default function CourtMap({ mapView, content, location, isFullScreen, onFullScreenChange }) {
+export default function CourtMap({
+  mapView,
+  mapContent,
+  location,
+  isFullScreen,
+  onFullScreenChange,
+}) {
   const { MapView } = useAdapters();
   const { mapRef, region, moveMap, handleRegionChange } = mapView;
-  const userPosition = useSessionStore((state) => state.userPosition);
+  const userPosition = useUserPosition();
   const insets = useSafeAreaInsets();
   const [isSatellite, setIsSatellite] = useState(false);
   const [searchText, setSearchText] = useState("");
@@ -61,7 +66,7 @@ export default function CourtMap({ mapView, content, location, isFullScreen, onF
           onPress={Keyboard.dismiss}
         >
           <CourtMarkers
-            content={content}
+            mapContent={mapContent}
             lngSpan={region.lngSpan}
             onClusterPress={handleClusterPress}
           />
@@ -114,21 +119,6 @@ export default function CourtMap({ mapView, content, location, isFullScreen, onF
   );
 }
 
-function NewGameButton() {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  return (
-    <Button
-      label={isOnline ? "New game" : "Reconnect to create"}
-      icon={isOnline && "add"}
-      variant="orange"
-      requiresNetwork
-      onPress={() => navigation.navigate("GameForm")}
-      style={styles.newGameButton}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden", backgroundColor: mapColors.land },
   card: {
@@ -141,5 +131,4 @@ const styles = StyleSheet.create({
   controls: { flex: 1, gap: spacing.small, padding: spacing.gap, pointerEvents: "box-none" },
   // The bottom left corner stays free for the Google logo, which the Maps terms require.
   bottomControls: { alignSelf: "flex-end", marginTop: "auto" },
-  newGameButton: { paddingHorizontal: spacing.gutter },
 });

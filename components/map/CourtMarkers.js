@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo } from "react";
 import { useClock } from "../../contexts/ClockContext.js";
 import { useAdapters } from "../../contexts/DependenciesContext.js";
-import { formatCount } from "../../functions/domain/text.js";
+import { formatCount } from "../../functions/domain/textFormat.js";
 import { clusterCourts, getGameBadge } from "../../utils/mapMarkers.js";
 import CourtPin, { ClusterPin } from "./CourtPin.js";
 
 /** The map's markers. Each takes only primitives and stable callbacks, so few render again. */
-export default function CourtMarkers({ content, lngSpan, onClusterPress }) {
+export default function CourtMarkers({ mapContent, lngSpan, onClusterPress }) {
   const { currentTimeMs } = useClock();
-  const { courts, summaries, gamesByCourtId } = content;
+  const { courts, summaries, gamesByCourtId } = mapContent;
   const clusters = useMemo(() => clusterCourts(courts, lngSpan), [courts, lngSpan]);
 
   if (summaries) {

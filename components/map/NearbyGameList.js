@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useClock } from "../../contexts/ClockContext.js";
@@ -13,12 +12,13 @@ import EmptyState from "../common/EmptyState.js";
 import ResourceList from "../common/ResourceList.js";
 import { CARD_SKELETON } from "../common/Skeleton.js";
 import GameCard from "../games/GameCard.js";
+import NewGameButton from "../games/NewGameButton.js";
 
-export default function NearbyGameList({ content, onShowMap }) {
+export default function NearbyGameList({ mapContent, onShowMap }) {
   const { currentTimeMs } = useClock();
   const [filters, setFilters] = useState(NO_FILTERS);
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
-  const { games, hasLoaded, error, retry } = content;
+  const { games, hasLoaded, error, retry } = mapContent;
   const data =
     hasLoaded || games.length > 0 ? filterGames(games, filters, currentTimeMs) : undefined;
 
@@ -29,7 +29,7 @@ export default function NearbyGameList({ content, onShowMap }) {
       renderItem={(game) => <GameCard game={game} />}
       emptyState={
         <NoGamesState
-          content={content}
+          mapContent={mapContent}
           onShowMap={onShowMap}
           onClearFilters={() => setFilters(NO_FILTERS)}
         />
@@ -67,9 +67,8 @@ export default function NearbyGameList({ content, onShowMap }) {
   );
 }
 
-function NoGamesState({ content, onShowMap, onClearFilters }) {
-  const navigation = useNavigation();
-  if (content.summaries) {
+function NoGamesState({ mapContent, onShowMap, onClearFilters }) {
+  if (mapContent.summaries) {
     return (
       <EmptyState
         icon="search-outline"
@@ -80,7 +79,7 @@ function NoGamesState({ content, onShowMap, onClearFilters }) {
       </EmptyState>
     );
   }
-  if (content.games.length > 0) {
+  if (mapContent.games.length > 0) {
     return (
       <EmptyState icon="filter" title="No games match" message="Try another day or format.">
         <Button label="Clear filters" isCompact onPress={onClearFilters} />
@@ -89,14 +88,7 @@ function NoGamesState({ content, onShowMap, onClearFilters }) {
   }
   return (
     <EmptyState title="Start the first game" message="Nothing is planned in this part of the map.">
-      <Button
-        label="New game"
-        icon="add"
-        variant="orange"
-        isCompact
-        requiresNetwork
-        onPress={() => navigation.navigate("GameForm")}
-      />
+      <NewGameButton />
     </EmptyState>
   );
 }

@@ -2,7 +2,7 @@ import { useFollow } from "../../hooks/useFollows.js";
 import Button from "../common/Button.js";
 
 export default function FollowButton({ player, isCompact }) {
-  const { isFollowing, toggle } = useFollow(player.id);
+  const { isFollowing, toggleAction } = useFollow(player.id);
   const label = isFollowing ? "Unfollow" : "Follow";
   return (
     <Button
@@ -11,8 +11,8 @@ export default function FollowButton({ player, isCompact }) {
       variant={isFollowing ? "secondary" : "primary"}
       isCompact={isCompact}
       requiresNetwork
-      isPending={toggle.isPending}
-      onPress={toggle.run}
+      isPending={toggleAction.isPending}
+      onPress={toggleAction.run}
     />
   );
 }

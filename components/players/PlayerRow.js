@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { formatCount } from "../../functions/domain/text.js";
+import { formatCount } from "../../functions/domain/textFormat.js";
 import { useCachedPlayer } from "../../hooks/usePlayers.js";
 import { layout } from "../../styles/layout.js";
 import { rankColors } from "../../styles/theme.js";

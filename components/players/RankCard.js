@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { getRankPoints, getRankProgress } from "../../functions/domain/ranks.js";
-import { formatCount } from "../../functions/domain/text.js";
+import { formatCount } from "../../functions/domain/textFormat.js";
 import { layout } from "../../styles/layout.js";
 import { rankColors } from "../../styles/theme.js";
 import { formatRankCounts } from "../../utils/labels.js";
@@ -39,7 +39,7 @@ export default function RankCard({ player }) {
       />
       <View style={layout.tightColumn}>
         <AppText variant="label">
-          {progress ? formatRemaining(progress.remaining) : "Top rank reached"}
+          {progress ? formatRemainingCounts(progress.remaining) : "Top rank reached"}
         </AppText>
         <AppText variant="caption">
           Rating {points.fromRating} + respect {points.fromRespect} + games {points.fromGames}
@@ -53,6 +53,6 @@ export default function RankCard({ player }) {
 }
 
 /** A new player can meet every condition before the game that recalculates their rank. */
-function formatRemaining(counts) {
+function formatRemainingCounts(counts) {
   return `${formatRankCounts(counts) || "1 game"} to go`;
 }

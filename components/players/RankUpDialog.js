@@ -7,7 +7,7 @@ import { layout } from "../../styles/layout.js";
 import { colors, rankColors } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
-import { Dialog } from "../common/OverlayFrame.js";
+import { Dialog } from "../common/OverlayPanels.js";
 import RankBadge from "./RankBadge.js";
 
 const RAY_ANGLES = Array.from({ length: 16 }, (_, index) => index * 22.5);

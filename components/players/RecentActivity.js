@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { usePlayerActivities } from "../../hooks/useActivities.js";
 import { useCachedCourt } from "../../hooks/useCourts.js";
-import { usePlayerActivities } from "../../hooks/useFollows.js";
 import { useCachedGames } from "../../hooks/useGames.js";
 import ElapsedTime from "../common/ElapsedTime.js";
 import ListCard from "../common/ListCard.js";

@@ -19,7 +19,7 @@ const MIN_PRESENT_COUNT = 2;
 export default function AttendanceStep({ game, draft }) {
   const [isAddingGuest, setIsAddingGuest] = useState(false);
   const eligibleIds = getEligibleIds(game);
-  const isEveryoneTicked = eligibleIds.every((userId) => draft.presentIds.includes(userId));
+  const isEveryonePresent = eligibleIds.every((userId) => draft.presentIds.includes(userId));
   const hasEnoughPlayers = draft.presentIds.length >= MIN_PRESENT_COUNT;
   const isAtGuestLimit = draft.guests.length >= MAX_GUEST_COUNT;
 
@@ -28,9 +28,9 @@ export default function AttendanceStep({ game, draft }) {
       <ScrollContent>
         <SectionHeader title="Who's here?" variant="title">
           <Button
-            label={isEveryoneTicked ? "Untick all" : "Tick all"}
+            label={isEveryonePresent ? "Untick all" : "Tick all"}
             variant="link"
-            onPress={() => draft.setAttendance(eligibleIds, !isEveryoneTicked)}
+            onPress={() => draft.setAttendance(eligibleIds, !isEveryonePresent)}
           />
         </SectionHeader>
         <ListCard>

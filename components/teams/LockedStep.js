@@ -24,8 +24,8 @@ export default function LockedStep({ game, draft }) {
           icon="lock-open-outline"
           variant="secondary"
           requiresNetwork
-          isPending={draft.unlock.isPending}
-          onPress={draft.unlock.run}
+          isPending={draft.unlockAction.isPending}
+          onPress={draft.unlockAction.run}
         />
         <Button
           label="Record result"

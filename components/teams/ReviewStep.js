@@ -1,4 +1,4 @@
-import { formatCount } from "../../functions/domain/text.js";
+import { formatCount } from "../../functions/domain/textFormat.js";
 import { layout } from "../../styles/layout.js";
 import AppText from "../common/AppText.js";
 import Banner from "../common/Banner.js";
@@ -43,8 +43,8 @@ export default function ReviewStep({ draft }) {
           label="Lock teams"
           icon="lock-closed"
           requiresNetwork
-          isPending={draft.lock.isPending}
-          onPress={draft.lock.run}
+          isPending={draft.lockAction.isPending}
+          onPress={draft.lockAction.run}
         />
       </BottomBar>
     </>

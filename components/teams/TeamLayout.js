@@ -10,13 +10,13 @@ export default function TeamLayout({ teams, getTeamDetail, renderMember, raisedI
 
   function renderTeam(teamName, detail) {
     const color = teamColorNames[teamName];
-    const isBench = teamName === "C";
+    const isFullWidth = teamName === "C";
     return (
       <Card
         aria-label={`Team ${teamName}`}
         style={[
           styles.team,
-          !isBench && [layout.fill, { borderColor: colors[color] }],
+          !isFullWidth && [layout.fill, { borderColor: colors[color] }],
           getRaisedStyle(teams[teamName]),
         ]}
       >
@@ -32,7 +32,7 @@ export default function TeamLayout({ teams, getTeamDetail, renderMember, raisedI
           {teams[teamName].map((id) => (
             <View
               key={id}
-              style={[styles.member, isBench && styles.benchMember, getRaisedStyle([id])]}
+              style={[styles.member, isFullWidth && styles.halfWidthMember, getRaisedStyle([id])]}
             >
               {renderMember(id)}
             </View>
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   header: { padding: spacing.small },
   members: { flexDirection: "row", flexWrap: "wrap" },
   member: { width: "100%", padding: spacing.tiny },
-  benchMember: { width: "50%" },
+  halfWidthMember: { width: "50%" },
   raised: { zIndex: 1 },
 });

@@ -7,9 +7,9 @@ import { waitUntil } from "./waitUntil.js";
 const START_TIMEOUT_MS = 10 * 60_000;
 
 /** Exits with a one-line message when `commandName` is not on the PATH. */
-export function requireCommand(commandName, remedy) {
+export function requireCommand(commandName, installInstructions) {
   if (which.sync(commandName, { nothrow: true })) return;
-  console.error(`${commandName} is not on the PATH. ${remedy}`);
+  console.error(`${commandName} is not on the PATH. ${installInstructions}`);
   process.exit(1);
 }
 

@@ -12,7 +12,7 @@ import { DEMO_COURTS } from "./demoCourts.js";
 import { DEMO_GAMES } from "./demoGames.js";
 import { DEMO_PLAYERS, getDemoEmail } from "./demoPlayers.js";
 
-const POPULAR_PLAYER_IDS = ["ana", "marco", "dee", "yuki", "bo", "lena"];
+const FOLLOWEE_IDS = ["ana", "marco", "dee", "yuki", "bo", "lena"];
 const SHARE_BY_TAG = { Teamwork: 0.43, Defense: 0.27, Scoring: 0.11, "Fair play": 0.17 };
 const START_ROUNDING_MS = 15 * MINUTE_MS;
 
@@ -22,7 +22,7 @@ export async function seedDemoCity() {
 
   await Promise.all(DEMO_PLAYERS.map(seedDemoPlayer));
   const courts = await Promise.all(DEMO_COURTS.map(seedCourt));
-  for (const { id } of DEMO_PLAYERS) await seedFollows(id, omitItems(POPULAR_PLAYER_IDS, [id]));
+  for (const { id } of DEMO_PLAYERS) await seedFollows(id, omitItems(FOLLOWEE_IDS, [id]));
   for (const [index, { courtId, ...game }] of DEMO_GAMES.entries()) {
     const ageMs = (index + 1) * 2 * HOUR_MS;
     await seedDemoGame({ ...game, court: courts.find((court) => court.id === courtId) }, ageMs);

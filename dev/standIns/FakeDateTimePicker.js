@@ -2,7 +2,8 @@ import { useState } from "react";
 import Button from "../../components/common/Button.js";
 import ChipGroup from "../../components/common/ChipGroup.js";
 import Field from "../../components/common/Field.js";
-import OverlayFrame, { Sheet } from "../../components/common/OverlayFrame.js";
+import OverlayFrame from "../../components/common/OverlayFrame.js";
+import { Sheet } from "../../components/common/OverlayPanels.js";
 import {
   addLocalDays,
   convertLocalFields,

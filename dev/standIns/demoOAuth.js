@@ -1,5 +1,5 @@
 import ListRow from "../../components/common/ListRow.js";
-import { Sheet } from "../../components/common/OverlayFrame.js";
+import { Sheet } from "../../components/common/OverlayPanels.js";
 import SectionHeader from "../../components/common/SectionHeader.js";
 import Avatar from "../../components/players/Avatar.js";
 import { hideOverlay, showOverlay, useOverlayStore } from "../../stores/overlayStore.js";

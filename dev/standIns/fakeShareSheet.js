@@ -1,6 +1,6 @@
 import AppText from "../../components/common/AppText.js";
 import Button from "../../components/common/Button.js";
-import { Sheet } from "../../components/common/OverlayFrame.js";
+import { Sheet } from "../../components/common/OverlayPanels.js";
 import SectionHeader from "../../components/common/SectionHeader.js";
 import { hideOverlay, showOverlay } from "../../stores/overlayStore.js";
 

@@ -26,7 +26,7 @@ export async function consumeRateLimits(transaction, limits, currentTimeMs) {
   });
 }
 
-/** Takes back the event that `consumeRateLimits` counted at `eventTimeMs`. */
+/** Removes the event that `consumeRateLimits` counted at `eventTimeMs`. */
 export async function refundRateLimits(limits, eventTimeMs) {
   const refund = { eventTimesMs: FieldValue.arrayRemove(eventTimeMs) };
   await Promise.all(limits.map(({ key }) => collections.rateLimits.doc(key).update(refund)));

@@ -18,7 +18,7 @@ export function getTeamGap(teams, ratingById) {
 /**
  * Splits two or more players into teams, within `MAX_BALANCED_GAP` whenever some split is.
  *
- * Team C takes the latest to join. Taking the lowest rated would bench beginners in most games.
+ * Team C takes the latest to join. Taking the lowest rated would put a beginner there in most games.
  *
  * @param {object} parameters
  * @param {string[]} parameters.presentIds In join order.

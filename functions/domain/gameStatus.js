@@ -1,4 +1,5 @@
 import { HOUR_MS } from "./durations.js";
+import { getDayOffset } from "./localTime.js";
 import { RuleError } from "./RuleError.js";
 
 export const ACTIVE_STATUSES = ["open", "full", "teams_set"];
@@ -47,4 +48,9 @@ export function assertGameDayOpen(game, currentTimeMs) {
   if (!isGameDayOpen(game, currentTimeMs)) {
     throw new RuleError("game_day_not_open", `game ${game.id} starts in more than 60 minutes`);
   }
+}
+
+export function isGameToday(game, currentTimeMs) {
+  // A game that began before midnight and is still running counts as today's.
+  return getDayOffset(game.startAtMs, currentTimeMs, game.timeZone) <= 0;
 }

@@ -1,5 +1,5 @@
 import { getMinCapacity } from "./gameSettings.js";
-import { formatCount } from "./text.js";
+import { formatCount } from "./textFormat.js";
 import { formatStartDateTime } from "./timeText.js";
 
 /** Returns the figures that describe a roster without identifying a player. */

@@ -1,3 +1,5 @@
+import { sortByNumber } from "./lists.js";
+
 const EARTH_RADIUS_METERS = 6_371_000;
 
 export function convertToRadians(degrees) {
@@ -17,4 +19,9 @@ export function getDistanceMeters(from, to) {
       Math.cos(convertToRadians(to.lat)) *
       Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
+}
+
+/** Returns a copy of `positions` with the nearest to `origin` first. */
+export function sortByDistance(positions, origin) {
+  return sortByNumber(positions, (position) => getDistanceMeters(origin, position));
 }

@@ -1,4 +1,4 @@
-import { formatCount } from "./text.js";
+import { formatCount } from "./textFormat.js";
 import { formatStartDateTime, formatStartTime } from "./timeText.js";
 
 /**

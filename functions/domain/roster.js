@@ -1,3 +1,4 @@
+import { ACTIVE_STATUSES } from "./gameStatus.js";
 import { omitItems } from "./lists.js";
 import { RuleError } from "./RuleError.js";
 import { getTeamName } from "./teams.js";
@@ -63,4 +64,9 @@ export function assertOrganiser(game, userId) {
 /** Returns who can become the organiser. Unlocking would waitlist a player beyond capacity. */
 export function getTransferCandidateIds(game) {
   return omitItems(game.playerIds.slice(0, game.capacity), [game.organiserId]);
+}
+
+/** True when the player is joined or waitlisted and the stored status is unfinished. */
+export function isOwnActiveGame(game, userId) {
+  return ACTIVE_STATUSES.includes(game.status) && getMemberIds(game).includes(userId);
 }

@@ -45,7 +45,7 @@ export const repeatGame = defineCallable(
   },
 );
 
-/** A regular who dropped out one week still needs to hear of the next game. */
+/** Returns the players who left the game, because they are invited to its repeat too. */
 async function fetchFormerMemberIds(gameId) {
   const participations = await fetchDocuments(
     collections.participations

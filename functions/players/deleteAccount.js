@@ -49,7 +49,7 @@ export async function eraseAccount(userId, currentTimeMs) {
   });
 }
 
-/** Writes `deletedAt`, for an account without a profile too, which locks out its ID token. */
+/** Writes `deletedAt`, for an account without a profile too, so that rules and guards reject its ID token. */
 function anonymizeProfile(userId, currentTimeMs) {
   const profileRef = collections.users.doc(userId);
   const displayName = DELETED_PLAYER_NAME;
@@ -72,9 +72,8 @@ function anonymizeProfile(userId, currentTimeMs) {
 
 async function removeAllFollows(userId) {
   for (const fieldName of ["followerId", "followeeId"]) {
-    for await (const snapshots of iteratePages(
-      collections.follows.where(fieldName, "==", userId),
-    )) {
+    const query = collections.follows.where(fieldName, "==", userId);
+    for await (const snapshots of iteratePages(query)) {
       const followRefs = snapshots.map((snapshot) => snapshot.ref);
       await runTransaction((transaction) => removeFollows(transaction, followRefs));
     }

@@ -153,11 +153,9 @@ test.each([1, 2, 3, 4])(
     );
     const gameIds = fixtures.map(({ gameId }) => gameId);
 
-    for (const { name, gameIndex, playerIndex, randomInteger } of fc.sample(commandArbitrary, {
-      seed,
-      numRuns: COMMAND_COUNT,
-      unbiased: true,
-    })) {
+    const commands = fc.sample(commandArbitrary, { seed, numRuns: COMMAND_COUNT, unbiased: true });
+
+    for (const { name, gameIndex, playerIndex, randomInteger } of commands) {
       const game = await fetchGame(gameIds[gameIndex]);
       const organiser = players.find((player) => player.id === game.organiserId);
 
