@@ -1,10 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { ignoreError } from "../utils/promises.js";
 import { getCachedAtMs, resetCache, useCacheStore } from "./cacheStore.js";
-import { parseOfflineCopy, serializeOfflineCopy } from "./offlineCopyFormat.js";
+import { OFFLINE_COPY_KEY, parseOfflineCopy, serializeOfflineCopy } from "./offlineCopyFormat.js";
 import { useSessionStore } from "./sessionStore.js";
-
-export const OFFLINE_COPY_KEY = "rimside.offlineCopy";
 
 // One screen's load changes the cache many times; this makes them one write.
 const SAVE_DELAY_MS = 500;

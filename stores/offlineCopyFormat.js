@@ -2,6 +2,8 @@ import { sortByNumber } from "../functions/domain/lists.js";
 import { isOwnActiveGame } from "../functions/domain/roster.js";
 import { HISTORY_LIST_ID, NOTIFICATION_LIST_ID, PAGE_SIZE } from "../utils/pages.js";
 
+export const OFFLINE_COPY_KEY = "rimside.offlineCopy";
+
 // Changing the stored shape needs a new version, and a migration in parseOfflineCopy.
 const FORMAT_VERSION = 1;
 

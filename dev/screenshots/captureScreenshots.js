@@ -6,20 +6,31 @@ import { requireFreePorts } from "../backend/processes.js";
 import { startBackend } from "../backend/startBackend.js";
 import { launchChromium } from "../chromium.js";
 import { seedDemoCity } from "../demo/seedDemoCity.js";
-import { captureAccountScreens, captureSignInScreens } from "./accountScenes.js";
-import { captureConnectionStates, captureMissingDocuments } from "./failureScenes.js";
-import { captureGameDayScreens, captureGameScreens } from "./gameScenes.js";
-import { captureMapScreens } from "./mapScenes.js";
-import { OUTPUT_DIRECTORY } from "./scene.js";
-import { captureWebPages } from "./webScenes.js";
+import { captureAccountScreens, captureSignInScreens } from "./accountScenarios.js";
+import { OUTPUT_DIRECTORY } from "./captureSession.js";
+import {
+  captureCachedScreens,
+  captureDetailStates,
+  captureSignInStates,
+  captureTabStates,
+} from "./connectionScenarios.js";
+import { captureMissingDocuments, captureStartupFailures } from "./failureScenarios.js";
+import { captureGameDayScreens, captureGameScreens } from "./gameScenarios.js";
+import { captureDenseMap, captureMapScreens } from "./mapScenarios.js";
+import { captureWebPages } from "./webScenarios.js";
 
 // In this order, because the later ones change the demo data.
-const SCENES = [
+const SCENARIOS = [
   captureWebPages,
   captureSignInScreens,
   captureMapScreens,
+  captureDenseMap,
   captureGameScreens,
-  captureConnectionStates,
+  captureSignInStates,
+  captureTabStates,
+  captureDetailStates,
+  captureCachedScreens,
+  captureStartupFailures,
   captureGameDayScreens,
   captureAccountScreens,
   captureMissingDocuments,
@@ -31,7 +42,7 @@ const browser = await launchChromium();
 const [stopBackend, stopExpo] = await Promise.all([startBackend(), startExpo()]);
 try {
   await seedDemoCity();
-  for (const captureScene of SCENES) await captureScene(browser);
+  for (const runScenario of SCENARIOS) await runScenario(browser);
 } finally {
   await Promise.all([browser.close(), stopBackend(), stopExpo()]);
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
-import { OFFLINE_COPY_KEY } from "../../stores/offlineCopy.js";
+import { OFFLINE_COPY_KEY } from "../../stores/offlineCopyFormat.js";
 import { launchApp, waitForOfflineCopy } from "../support/app.js";
 import { createFinishedGame, createGame } from "../support/games.js";
 import { launchAtGame, openTab, pressControl } from "../support/interactions.js";

@@ -14,7 +14,7 @@ import { createFakeLocation } from "../../dev/standIns/fakeLocation.js";
 import { createServices } from "../../services/createServices.js";
 import { createPhonePersistence } from "../../services/sessionPersistence.js";
 import { resetCache } from "../../stores/cacheStore.js";
-import { OFFLINE_COPY_KEY } from "../../stores/offlineCopy.js";
+import { OFFLINE_COPY_KEY } from "../../stores/offlineCopyFormat.js";
 import { hideOverlay } from "../../stores/overlayStore.js";
 import { useSessionStore } from "../../stores/sessionStore.js";
 import { createUniquePosition } from "./games.js";

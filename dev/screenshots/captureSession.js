@@ -10,15 +10,15 @@ const DEVICES = [
 const LAYOUT_DELAY_MS = 400;
 
 /** Opens the preview, signed in as `displayName` if given, with `captureScreen(name, expectedText)`. */
-export async function openScene(browser, { displayName, ...options } = {}) {
+export async function openCaptureSession(browser, { displayName, ...options } = {}) {
   const preview = await openPreview(browser, { deviceScaleFactor: 2, ...options });
   const { page } = preview;
-  const session = await page.context().newCDPSession(page);
+  const devToolsSession = await page.context().newCDPSession(page);
 
   async function captureScreen(name, expectedText) {
     if (expectedText) await preview.waitForText(expectedText);
     for (const { width, height, insets } of DEVICES) {
-      await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+      await devToolsSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${width}x${height}/${name}.png` });
@@ -29,9 +29,18 @@ export async function openScene(browser, { displayName, ...options } = {}) {
   const scrollToText = (text) =>
     page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
 
+  const emitPushMessage = (notification) =>
+    page.evaluate((message) => globalThis.fakePush.emitMessage(message), notification);
+
   if (displayName) {
     await preview.signInAsDemoPlayer(displayName);
     await preview.waitForText(/games? (today|ahead|yet)/);
   }
-  return { ...preview, captureScreen, scrollToText, closeScene: () => page.context().close() };
+  return {
+    ...preview,
+    captureScreen,
+    scrollToText,
+    emitPushMessage,
+    closeSession: () => page.context().close(),
+  };
 }

@@ -1,10 +1,10 @@
-import { openScene } from "./scene.js";
+import { collections, fetchDocument } from "../../functions/common/database.js";
+import { seedGame } from "../fixtures.js";
+import { openCaptureSession } from "./captureSession.js";
 
 export async function captureGameScreens(browser) {
-  const { captureScreen, tapControl, openTab, goBack, scrollToText, closeScene } = await openScene(
-    browser,
-    { displayName: "Ana" },
-  );
+  const { captureScreen, tapControl, openTab, goBack, scrollToText, closeSession } =
+    await openCaptureSession(browser, { displayName: "Ana" });
   await openTab("Games");
   await captureScreen("games", "Give respect");
   await tapControl(/Harbour Courts 5v5/);
@@ -17,24 +17,25 @@ export async function captureGameScreens(browser) {
   await captureScreen("games-history");
   await tapControl(/^The Cage/);
   await captureScreen("game-cancelled", "This game was cancelled.");
-  await closeScene();
+  await closeSession();
 
-  const traveller = await openScene(browser, {
+  const marco = await openCaptureSession(browser, {
     displayName: "Marco",
     locale: "en-US",
     timezoneId: "America/New_York",
   });
-  await traveller.tapControl(/^Pin: Mill Street/);
-  await traveller.captureScreen("game-card-other-time-zone", "4v4 with Dee");
-  await traveller.tapControl(/4v4 with Dee/);
-  await traveller.captureScreen("game-open", "Note from Dee");
-  await traveller.closeScene();
+  await marco.tapControl(/^Pin: Mill Street/);
+  await marco.captureScreen("game-card-other-time-zone", "4v4 with Dee");
+  await marco.tapControl(/4v4 with Dee/);
+  await marco.captureScreen("game-open", "Note from Dee");
+  await marco.closeSession();
 }
 
 export async function captureGameDayScreens(browser) {
   await captureTeamForming(browser);
+  await captureInterruptedResult(browser);
 
-  const marco = await openScene(browser, { displayName: "Marco" });
+  const marco = await openCaptureSession(browser, { displayName: "Marco" });
   await marco.openTab("Games");
   await marco.tapControl(/Harbour Courts 3v3/);
   await marco.captureScreen("day-game-teams-set", "Team A");
@@ -45,22 +46,25 @@ export async function captureGameDayScreens(browser) {
   await marco.captureScreen("day-result-confirmation", "Olga didn't show up");
   await marco.tapControl("Confirm");
   await marco.captureScreen("day-game-finished", "Your rating");
-  await marco.closeScene();
+  await marco.closeSession();
 
-  const bo = await openScene(browser, { displayName: "Bo" });
+  const bo = await openCaptureSession(browser, { displayName: "Bo" });
   await bo.captureScreen("day-rank-up", "You ranked up");
-  await bo.closeScene();
+  await bo.closeSession();
 }
 
 async function captureTeamForming(browser) {
-  const { captureScreen, tapControl, fillField, waitForText, openTab, goBack, closeScene } =
-    await openScene(browser, { displayName: "Ana" });
+  const { captureScreen, tapControl, fillField, waitForText, openTab, goBack, closeSession } =
+    await openCaptureSession(browser, { displayName: "Ana" });
   await openTab("Games");
   await tapControl(/Riverside Park 3v3/);
   await captureScreen("day-game-organiser", "Note from Ana");
   await tapControl("More options");
   await tapControl("Hand over to a player");
   await captureScreen("day-hand-over");
+  await goBack();
+  await tapControl("Edit");
+  await captureScreen("game-edit", "Save changes");
   await goBack();
 
   await tapControl("Form teams");
@@ -83,5 +87,27 @@ async function captureTeamForming(browser) {
   await tapControl(/^Bo,/, "checkbox");
   await tapControl("Give respect");
   await waitForText("Team A won");
-  await closeScene();
+  await closeSession();
+}
+
+/** Captures Record result after the teams unlock, and then after the game is cancelled. */
+async function captureInterruptedResult(browser) {
+  const game = await seedGame({
+    court: await fetchDocument(collections.courts.doc("orchard")),
+    startAtMs: Date.now(),
+    playerIds: ["dee", "max"],
+    teams: { A: ["dee"], B: ["max"], C: [] },
+  });
+  const { captureScreen, tapControl, openTab, closeSession } = await openCaptureSession(browser, {
+    displayName: "Dee",
+  });
+  await openTab("Games");
+  await tapControl(/Orchard Half Court/);
+  await tapControl("Record result");
+
+  await collections.games.doc(game.id).update({ teams: null, status: "open" });
+  await captureScreen("day-result-unlocked", "The teams were unlocked");
+  await collections.games.doc(game.id).update({ status: "cancelled" });
+  await captureScreen("day-result-cancelled", "It can no longer be changed.");
+  await closeSession();
 }

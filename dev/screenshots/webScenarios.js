@@ -1,6 +1,6 @@
 import { collections, fetchDocuments } from "../../functions/common/database.js";
 import { getLocalConfiguration } from "../localProject.js";
-import { openScene } from "./scene.js";
+import { openCaptureSession } from "./captureSession.js";
 
 export async function fetchGamePath(status) {
   const games = await fetchDocuments(collections.games.where("status", "==", status));
@@ -8,7 +8,7 @@ export async function fetchGamePath(status) {
 }
 
 export async function captureWebPages(browser) {
-  const { page, captureScreen, closeScene } = await openScene(browser);
+  const { page, captureScreen, closeSession } = await openCaptureSession(browser);
   const pathByName = {
     "game-open": await fetchGamePath("open"),
     "game-full": await fetchGamePath("full"),
@@ -24,5 +24,5 @@ export async function captureWebPages(browser) {
     await page.goto(getLocalConfiguration().webOrigin + path);
     await captureScreen(`web-${name}`);
   }
-  await closeScene();
+  await closeSession();
 }

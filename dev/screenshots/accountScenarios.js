@@ -1,26 +1,24 @@
 import { suspendAccount } from "../../scripts/moderation/accounts.js";
 import { waitForSignInCode } from "../backend/mailInbox.js";
-import { openScene } from "./scene.js";
-import { fetchGamePath } from "./webScenes.js";
+import { openCaptureSession } from "./captureSession.js";
+import { fetchGamePath } from "./webScenarios.js";
 
 export async function captureSignInScreens(browser) {
   for (const [status, expectedText] of [
     ["open", "Sign in to join"],
     ["cancelled", "was cancelled"],
   ]) {
-    const visitor = await openScene(browser, { path: await fetchGamePath(status) });
-    await visitor.captureScreen(`sign-in-link-${status}`, expectedText);
-    await visitor.closeScene();
+    const session = await openCaptureSession(browser, { path: await fetchGamePath(status) });
+    await session.captureScreen(`sign-in-link-${status}`, expectedText);
+    await session.closeSession();
   }
 
   const email = "newcomer@rimside.test";
-  const { page, captureScreen, tapControl, fillField, openTab, closeScene } = await openScene(
-    browser,
-    {
+  const { page, captureScreen, tapControl, fillField, openTab, closeSession } =
+    await openCaptureSession(browser, {
       path: "/?location=denied",
       timezoneId: "America/Halifax",
-    },
-  );
+    });
   await captureScreen("sign-in", "Continue with e-mail");
   await tapControl("Continue with e-mail");
   await fillField("E-mail", "newcomer@");
@@ -61,12 +59,22 @@ export async function captureSignInScreens(browser) {
     await openTab(tabName);
     await captureScreen(`empty-${tabName.toLowerCase()}`, expectedText);
   }
-  await closeScene();
+  await tapControl(/^Followers/);
+  await captureScreen("empty-followers", "No followers yet");
+  await tapControl("Find players");
+  await captureScreen("empty-search-prompt", "Who do you play with?");
+  await fillField("Player name", "zzzz");
+  await captureScreen("empty-search", "No players found");
+  await tapControl("Back");
+  await tapControl("Back");
+  await tapControl("Blocked players");
+  await captureScreen("empty-blocked", "Nobody is blocked");
+  await closeSession();
 }
 
 export async function captureAccountScreens(browser) {
-  const { captureScreen, tapControl, fillField, openTab, goBack, scrollToText, closeScene } =
-    await openScene(browser, { displayName: "Ana" });
+  const { captureScreen, tapControl, fillField, openTab, goBack, scrollToText, closeSession } =
+    await openCaptureSession(browser, { displayName: "Ana" });
   await openTab("Alerts");
   await captureScreen("social-alerts", "New follower");
   await openTab("Feed");
@@ -109,5 +117,5 @@ export async function captureAccountScreens(browser) {
   await tapControl("Keep it");
   await suspendAccount("ana");
   await captureScreen("profile-suspended", "Account suspended");
-  await closeScene();
+  await closeSession();
 }
