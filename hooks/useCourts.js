@@ -23,7 +23,7 @@ export function useCachedCourts(ids, { maxAgeMs } = {}) {
 /** Returns a court, or a placeholder with no facts until it is loaded. */
 export function useCachedCourt(courtId) {
   const [court] = useCachedCourts([courtId]);
-  return court ?? { id: courtId, name: "Court" };
+  return court ?? { id: courtId, name: "Court", isPlaceholder: true };
 }
 
 /** Returns every court that the app has loaded, nearest to `origin` first. */

@@ -25,5 +25,5 @@ export function useCachedPlayer(userId) {
 }
 
 export function createPlaceholderPlayer(userId) {
-  return { id: userId, displayName: "Player" };
+  return { id: userId, displayName: "Player", isPlaceholder: true };
 }

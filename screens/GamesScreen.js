@@ -41,7 +41,7 @@ export default function GamesScreen({ navigation }) {
           </EmptyState>
         </Card>
       )}
-      {history.data && <SectionHeader title="Played" />}
+      {history.data && <SectionHeader title="History" />}
     </View>
   );
 

@@ -28,7 +28,7 @@ export default function MapScreen() {
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const isKeyboardVisible = useKeyboardVisibility();
   usePendingGameLink();
-  const bannerProps = getBannerProps(mapContent, location);
+  const bannerProps = getBannerProps({ mapContent, location, isList });
 
   return (
     <Screen isFullBleed={isFullScreen}>
@@ -69,8 +69,9 @@ function formatTitle({ summaries, games, hasLoaded }, currentTimeMs) {
   return hasLoaded ? "No games yet" : "Find a game";
 }
 
-function getBannerProps(mapContent, location) {
-  if (mapContent.error) {
+function getBannerProps({ mapContent, location, isList }) {
+  const listShowsError = isList && mapContent.games.length === 0;
+  if (mapContent.error && !listShowsError) {
     return {
       isWarning: true,
       icon: "alert-circle",

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { splitIntoChunks } from "../../functions/domain/lists.js";
 import { layout } from "../../styles/layout.js";
 import Chip from "./Chip.js";
 
@@ -11,16 +12,22 @@ export default function ChipGroup({
   getOptionLabel = String,
   isOptional = false,
 }) {
+  // Four chips wrap in pairs, so that a narrow screen does not leave one alone on a row.
+  const chunks = splitIntoChunks(options, options.length === 4 ? 2 : 1);
   return (
     <View role="radiogroup" aria-label={label} style={[layout.wrapRow, styles.group]}>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          label={getOptionLabel(option)}
-          isSelected={option === value}
-          onPress={() => onChange(isOptional && option === value ? null : option)}
-          style={layout.grow}
-        />
+      {chunks.map((chunk) => (
+        <View key={chunk[0]} style={[layout.tightRow, layout.grow, styles.group]}>
+          {chunk.map((option) => (
+            <Chip
+              key={option}
+              label={getOptionLabel(option)}
+              isSelected={option === value}
+              onPress={() => onChange(isOptional && option === value ? null : option)}
+              style={layout.grow}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );

@@ -28,11 +28,7 @@ export default function ConnectionBanner() {
         isWarning
         icon="cloud-offline"
         title={isOnline ? "Reconnecting" : "Offline"}
-        message={
-          syncedAtMs
-            ? `Showing what was saved ${formatSaveTime(syncedAtMs, clock)}`
-            : "Connect to continue"
-        }
+        message={syncedAtMs ? `Saved ${formatSaveTime(syncedAtMs, clock)}` : "Connect to continue"}
       />
     </View>
   );

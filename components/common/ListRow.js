@@ -3,6 +3,7 @@ import { layout } from "../../styles/layout.js";
 import { MIN_TOUCH_SIZE } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
+import NameText from "./NameText.js";
 import Touchable from "./Touchable.js";
 
 /** A title and subtitle between `leading` and `trailing`. A tappable row ends in a chevron by default. */
@@ -11,6 +12,7 @@ export default function ListRow({
   leading,
   title,
   titleLineCount = 2,
+  isPlaceholder = false,
   subtitle,
   trailing,
   isDestructive = false,
@@ -27,13 +29,14 @@ export default function ListRow({
         leading
       )}
       <View style={layout.fill}>
-        <AppText
+        <NameText
+          isPlaceholder={isPlaceholder}
           variant="subheading"
           color={isDestructive ? "dangerText" : "title"}
           numberOfLines={titleLineCount}
         >
           {title}
-        </AppText>
+        </NameText>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
       </View>
       {trailing === undefined ? chevron : trailing}

@@ -11,8 +11,8 @@ export default function PendingState({ resource, skeleton = ROW_SKELETON }) {
       <EmptyState
         icon="cloud-offline-outline"
         color="warning"
-        title="Not saved on this phone"
-        message="It will load as soon as you're back online."
+        title="You're offline"
+        message="This will load when you reconnect."
       />
     );
   }

@@ -9,7 +9,14 @@ import PendingState from "./PendingState.js";
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** A virtualized list of a resource's items, with its pending, empty and next-page states. */
-export default function ResourceList({ resource, renderItem, header, emptyState, skeleton }) {
+export default function ResourceList({
+  resource,
+  renderItem,
+  header,
+  emptyState,
+  skeleton,
+  onScroll,
+}) {
   const paddingBottom = spacing.gutter + useSafeAreaInsets().bottom;
   return (
     <FlashList
@@ -28,6 +35,7 @@ export default function ResourceList({ resource, renderItem, header, emptyState,
         ) : null
       }
       onEndReached={resource.loadNextPage}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={{ paddingBottom }}

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../styles/layout.js";
-import { spacing } from "../../styles/theme.js";
+import { MIN_TOUCH_SIZE, spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import IconButton from "./IconButton.js";
+
+export const SCREEN_HEADER_HEIGHT = spacing.small + MIN_TOUCH_SIZE + spacing.gap;
 
 /** The header of a pushed screen. `children` are its trailing controls. */
 export default function ScreenHeader({ title, children }) {

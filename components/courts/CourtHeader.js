@@ -10,39 +10,24 @@ import { OPENSTREETMAP_CREDIT } from "../../utils/dataCredits.js";
 import { joinDetails } from "../../utils/labels.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
-import MenuButton from "../common/MenuButton.js";
-import ScreenHeader from "../common/ScreenHeader.js";
 import SectionHeader from "../common/SectionHeader.js";
 import Tag from "../common/Tag.js";
-import TopInset from "../common/TopInset.js";
 import Touchable from "../common/Touchable.js";
 import CourtBackground from "./CourtBackground.js";
 
 const ACTION_PROPS = { variant: "secondary", isCompact: true, style: layout.fill };
 
-export default function CourtHeader({ court }) {
+/** `topBarHeight` is the space that CourtTopBar covers. */
+export default function CourtHeader({ court, topBarHeight }) {
   const navigation = useNavigation();
   const { openDirections, openUrl } = useExternalLinks();
   const location = joinDetails(court.address, useDistanceText(court));
   const isCreator = court.createdBy === useUserId();
-  const handleAddCourt = () => navigation.navigate("CourtForm");
-  const handleEdit = () => navigation.navigate("CourtForm", { courtId: court.id });
-  const handleReport = () =>
-    navigation.navigate("Report", { targetType: "court", targetId: court.id });
 
   return (
     <>
-      <View style={styles.cover}>
+      <View style={[styles.cover, { paddingTop: topBarHeight }]}>
         <CourtBackground court={court} bottomOpacity={0.85} />
-        <TopInset />
-        <ScreenHeader>
-          <MenuButton
-            items={[
-              { icon: "location-outline", title: "Add another court", onPress: handleAddCourt },
-              { icon: "flag-outline", title: "Report court", onPress: handleReport },
-            ]}
-          />
-        </ScreenHeader>
         <View style={[layout.tightColumn, styles.section]}>
           <AppText variant="title" role="heading">
             {court.name}
@@ -69,14 +54,14 @@ export default function CourtHeader({ court }) {
               {...ACTION_PROPS}
               label="Edit court"
               icon="create-outline"
-              onPress={handleEdit}
+              onPress={() => navigation.navigate("CourtForm", { courtId: court.id })}
             />
           ) : (
             <Button
               {...ACTION_PROPS}
               label="Add court"
               icon="location-outline"
-              onPress={handleAddCourt}
+              onPress={() => navigation.navigate("CourtForm")}
             />
           )}
         </View>

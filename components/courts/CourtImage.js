@@ -1,9 +1,10 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { applyOpacity, colors, courtColors, radii } from "../../styles/theme.js";
 import { selectById } from "../../utils/hashing.js";
 
+const MIN_WINDOW_WIDTH_FOR_WIDE_THUMBNAIL = 360;
 const ROTATION_ANGLES = [-9, -13, -6, -11, 6, 9, 12];
 const BRAND_APPEARANCE = {
   backgroundColor: courtColors.synthetic[0],
@@ -57,10 +58,13 @@ function CourtImage({ court, style }) {
 export default memo(CourtImage);
 
 export function CourtThumbnail({ court }) {
-  return <CourtImage court={court} style={styles.thumbnail} />;
+  const { width, fontScale } = useWindowDimensions();
+  const isSquare = width / fontScale < MIN_WINDOW_WIDTH_FOR_WIDE_THUMBNAIL;
+  return <CourtImage court={court} style={[styles.thumbnail, isSquare && styles.square]} />;
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
   thumbnail: { width: 72, height: 48, borderRadius: radii.tile },
+  square: { width: 48 },
 });

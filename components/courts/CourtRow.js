@@ -10,6 +10,7 @@ export default function CourtRow({ court, ...rowProps }) {
     <ListRow
       leading={<CourtThumbnail court={court} />}
       title={court.name}
+      isPlaceholder={court.isPlaceholder}
       subtitle={subtitle}
       {...rowProps}
     />

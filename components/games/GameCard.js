@@ -35,6 +35,7 @@ function GameCard({ game, isAtCourt = false }) {
         <ListRow
           leading={<StartTile game={game} />}
           title={isAtCourt ? `${game.format} with ${organiser.displayName}` : court.name}
+          isPlaceholder={(isAtCourt ? organiser : court).isPlaceholder}
           subtitle={joinDetails(!isAtCourt && game.format, state)}
           trailing={null}
           onPress={handleOpen}

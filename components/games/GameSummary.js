@@ -22,7 +22,9 @@ export default function GameSummary({ game }) {
   const { openDirections } = useExternalLinks();
   const countdown = formatCountdown(game, clock.currentTimeMs);
   const timeZoneLabel = formatTimeZoneLabel(game, clock);
-  const membershipTag = getMembershipTag(game, useUserId());
+  const userId = useUserId();
+  const showsMembership = isGameActive(game, clock.currentTimeMs) && game.organiserId !== userId;
+  const membershipTag = showsMembership && getMembershipTag(game, userId);
 
   return (
     <>
@@ -31,7 +33,7 @@ export default function GameSummary({ game }) {
           <Tag {...getStatusTag(game, clock.currentTimeMs)} />
           <Tag label={game.format} />
           {countdown && <Tag label={countdown} color="orangeText" />}
-          {membershipTag && isGameActive(game, clock.currentTimeMs) && <Tag {...membershipTag} />}
+          {membershipTag && <Tag {...membershipTag} />}
         </View>
         <AppText variant="display" role="heading">
           {formatDay(game.startAtMs, game.timeZone, clock)},{" "}

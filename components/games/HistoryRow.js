@@ -18,6 +18,7 @@ export default function HistoryRow({ participation }) {
     <ListCard>
       <ListRow
         title={court.name}
+        isPlaceholder={court.isPlaceholder}
         subtitle={game && joinDetails(formatDay(game.startAtMs, game.timeZone, clock), game.format)}
         trailing={game && <Tag {...getOutcomeTag(game, participation)} />}
         onPress={() => navigation.navigate("GameDetail", { gameId: participation.gameId })}

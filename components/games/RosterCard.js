@@ -7,6 +7,7 @@ import { colors, radii, rankColors, spacing } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import Icon from "../common/Icon.js";
+import NameText from "../common/NameText.js";
 import SectionHeader from "../common/SectionHeader.js";
 import Avatar from "../players/Avatar.js";
 import PlayerLink from "../players/PlayerLink.js";
@@ -86,9 +87,14 @@ function PlayerCell({ userId, caption, isCheckedIn }) {
           </View>
         )}
       </View>
-      <AppText variant="label" numberOfLines={1} style={styles.text}>
+      <NameText
+        isPlaceholder={player.isPlaceholder}
+        variant="label"
+        numberOfLines={1}
+        style={styles.text}
+      >
         {player.displayName}
-      </AppText>
+      </NameText>
       <AppText variant="caption" numberOfLines={1} style={[styles.text, styles.caption]}>
         {captionText}
       </AppText>

@@ -20,7 +20,9 @@ export default function NearbyGameList({ mapContent, onShowMap }) {
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
   const { games, hasLoaded, error, retry } = mapContent;
   const data =
-    hasLoaded || games.length > 0 ? filterGames(games, filters, currentTimeMs) : undefined;
+    (hasLoaded && !error) || games.length > 0
+      ? filterGames(games, filters, currentTimeMs)
+      : undefined;
 
   return (
     <ResourceList

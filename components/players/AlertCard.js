@@ -11,6 +11,7 @@ import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import ElapsedTime from "../common/ElapsedTime.js";
 import IconDisc from "../common/IconDisc.js";
+import NameText from "../common/NameText.js";
 
 const DEFAULT_ICON = { icon: "basketball", color: "orangeText" };
 const ICON_BY_TYPE = {
@@ -27,9 +28,13 @@ const ICON_BY_TYPE = {
 
 export default function AlertCard({ notification, isNew }) {
   const navigation = useNavigation();
+  const actor = useCachedPlayer(notification.actorId);
+  const court = useCachedCourt(notification.courtId);
+  // A notification may have no actor or no court, and then has no id for it.
+  const isPlaceholder = [actor, court].some((document) => document.id && document.isPlaceholder);
   const { title, body } = describeNotification(notification, {
-    actorName: useCachedPlayer(notification.actorId).displayName,
-    courtName: useCachedCourt(notification.courtId).name,
+    actorName: actor.displayName,
+    courtName: court.name,
     clock: useClock(),
   });
 
@@ -40,10 +45,12 @@ export default function AlertCard({ notification, isNew }) {
     >
       <IconDisc {...(ICON_BY_TYPE[notification.type] ?? DEFAULT_ICON)} size={40} />
       <View style={layout.fill}>
-        <AppText variant="subheading">{title}</AppText>
-        <AppText variant="caption" color="secondary">
+        <NameText isPlaceholder={isPlaceholder} variant="subheading">
+          {title}
+        </NameText>
+        <NameText isPlaceholder={isPlaceholder} variant="caption" color="secondary">
           {body}
-        </AppText>
+        </NameText>
       </View>
       <View style={styles.status}>
         <ElapsedTime sinceMs={notification.createdAtMs} />

@@ -8,7 +8,7 @@ import Icon from "../common/Icon.js";
 
 /** A player's photo over their initial, which shows while the photo loads or when there is none. */
 export default function Avatar({ player, size, ringColor }) {
-  const [initial] = player.deletedAtMs ? [] : player.displayName.trim();
+  const [initial] = player.deletedAtMs || player.isPlaceholder ? [] : player.displayName.trim();
   const backgroundColor = initial ? selectById(avatarColors, player.id) : colors.track;
   const fontSize = Math.round(size * 0.38);
 

@@ -12,6 +12,7 @@ import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import ElapsedTime from "../common/ElapsedTime.js";
 import ListRow from "../common/ListRow.js";
+import NameText from "../common/NameText.js";
 import StartTile from "../games/StartTile.js";
 import AvatarLink from "./AvatarLink.js";
 import RankBadge from "./RankBadge.js";
@@ -25,15 +26,15 @@ const PHRASE_BY_TYPE = {
 export default function FeedCard({ activity }) {
   const navigation = useNavigation();
   const { userId, type, refId, createdAtMs } = activity;
-  const { displayName } = useCachedPlayer(userId);
+  const { displayName, isPlaceholder } = useCachedPlayer(userId);
 
   return (
     <Card>
       <View style={layout.row}>
         <AvatarLink userId={userId} size={38} />
-        <AppText style={layout.fill}>
+        <NameText isPlaceholder={isPlaceholder} style={layout.fill}>
           <AppText variant="subheading">{displayName}</AppText> {PHRASE_BY_TYPE[type]}
-        </AppText>
+        </NameText>
         <ElapsedTime sinceMs={createdAtMs} />
       </View>
       {type === "rank_up" ? (
@@ -62,6 +63,7 @@ function GameSubject({ gameId, onPress }) {
     <ListRow
       leading={game && <StartTile game={game} style={styles.startTile} />}
       title={court.name}
+      isPlaceholder={court.isPlaceholder}
       subtitle={game && joinDetails(game.format, formatGameState(game, clock))}
       onPress={onPress}
       style={styles.subject}

@@ -12,7 +12,7 @@ export default function PlayerCheckbox({
   isDisabled = false,
   onChange,
 }) {
-  const { displayName } = useCachedPlayer(userId);
+  const { displayName, isPlaceholder } = useCachedPlayer(userId);
   return (
     <View style={[layout.row, isDisabled && !isChecked && styles.disabled]}>
       <AvatarLink userId={userId} />
@@ -22,6 +22,7 @@ export default function PlayerCheckbox({
         aria-checked={isChecked}
         disabled={isDisabled}
         title={displayName}
+        isPlaceholder={isPlaceholder}
         subtitle={subtitle}
         trailing={<CheckMark isChecked={isChecked} />}
         onPress={() => onChange(!isChecked)}

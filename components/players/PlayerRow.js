@@ -18,6 +18,7 @@ export default function PlayerRow({ player, action }) {
         <ListRow
           leading={<Avatar player={player} size={48} ringColor={rankColors[player.rank]} />}
           title={player.displayName}
+          isPlaceholder={player.isPlaceholder}
           titleLineCount={1}
           subtitle={
             player.rank && joinDetails(player.rank, formatCount(player.gamesPlayed, "game"))

@@ -57,7 +57,7 @@ function GameActivityRow({ activity }) {
     <ListRow
       icon="basketball-outline"
       title={`${activity.type === "game_created" ? "Created" : "Joined"} a ${game?.format ?? "game"}`}
-      subtitle={court.name}
+      subtitle={!court.isPlaceholder && court.name}
       trailing={<ElapsedTime sinceMs={activity.createdAtMs} />}
       onPress={() => navigation.navigate("GameDetail", { gameId: activity.refId })}
     />

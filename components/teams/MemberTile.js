@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "../../styles/layout.js";
 import { colors, radii, spacing } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
+import NameText from "../common/NameText.js";
 import Avatar from "../players/Avatar.js";
 
 export default function MemberTile({ member, caption, isHighlighted = false, children }) {
@@ -9,9 +10,14 @@ export default function MemberTile({ member, caption, isHighlighted = false, chi
     <View style={[styles.tile, isHighlighted && styles.highlighted]}>
       <Avatar player={member} size={30} />
       <View style={[layout.fill, styles.text]}>
-        <AppText variant="label" color="title" numberOfLines={1}>
+        <NameText
+          isPlaceholder={member.isPlaceholder}
+          variant="label"
+          color="title"
+          numberOfLines={1}
+        >
           {member.displayName}
-        </AppText>
+        </NameText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>
           {caption}
         </AppText>

@@ -39,7 +39,7 @@ test("1. a new user signs in by e-mail code, reaches the Map and is a Rookie", a
   await signInByEmail(createUniqueEmail());
   await completeProfileSetup(`Ana ${createUniqueId()}`);
 
-  expect(await screen.findByText("Courts nearby")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Map view")).toBeOnTheScreen();
   await openTab("Profile");
   expect(await screen.findByText("Rookie")).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ test("opens a link over another screen, with Back leading to the Map", async () 
   await screen.findByText("Players 1/8");
   await pressControl("Back");
 
-  expect(await screen.findByText("Courts nearby")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Map view")).toBeOnTheScreen();
 });
 
 test("previews a linked game when signed out", async () => {

@@ -91,11 +91,11 @@ test.each([
 test("leaves full screen on Android's back button", async () => {
   const { adapters } = await launchAtPosition();
   await pressControl("Full screen");
-  expect(screen.queryByText("Courts nearby")).toBeNull();
+  expect(screen.queryByLabelText("Map view")).toBeNull();
 
   act(adapters.device.interceptBackButton.mock.lastCall[0]);
 
-  expect(await screen.findByText("Courts nearby")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Map view")).toBeOnTheScreen();
 });
 
 describe("search", () => {

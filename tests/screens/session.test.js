@@ -15,7 +15,7 @@ import { createPlayer } from "../support/players.js";
 test("stays signed in after a restart", async () => {
   const { game } = await createGame();
   await launchApp({ player: await createPlayer() });
-  await screen.findByText("Courts nearby");
+  await screen.findByLabelText("Map view");
 
   await launchApp({ position: game });
 
@@ -100,5 +100,5 @@ test("recovers from a render error", async () => {
 
   await pressControl("Restart Rimside");
 
-  expect(await screen.findByText("Courts nearby")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Map view")).toBeOnTheScreen();
 });
