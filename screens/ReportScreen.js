@@ -60,12 +60,12 @@ export default function ReportScreen({ navigation, route }) {
 
 function ReasonField({ control }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: "reason", rules: { required: "Pick a reason." } });
 
   return (
-    <Field label="What's wrong?" error={error?.message}>
+    <Field ref={ref} label="What's wrong?" error={error?.message}>
       <ListCard>
         {REPORT_REASONS.map((reason) => (
           <ListRow

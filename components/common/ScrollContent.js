@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { TextInput, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScrollContext } from "../../contexts/ScrollContext.js";
 import { useKeyboardVisibility } from "../../hooks/useKeyboardVisibility.js";
 import { layout } from "../../styles/layout.js";
 import { spacing } from "../../styles/theme.js";
@@ -32,6 +33,11 @@ export default function ScrollContent({ header, style, children }) {
     );
   }, [isKeyboardVisible, viewportHeight]);
 
+  function scrollToView(view) {
+    Keyboard.dismiss();
+    view.measureLayout(contentRef.current, (x, y) => scrollViewRef.current?.scrollTo({ y }));
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -42,7 +48,7 @@ export default function ScrollContent({ header, style, children }) {
       <View ref={contentRef} collapsable={false} style={layout.grow}>
         {header}
         <View style={[layout.grow, layout.column, layout.gutters, { paddingBottom }, style]}>
-          {children}
+          <ScrollContext value={scrollToView}>{children}</ScrollContext>
         </View>
       </View>
     </ScrollView>

@@ -17,7 +17,7 @@ export default function PositionField({ control, initialCenter }) {
   const [region, setRegion] = useState(() => createRegion(initialCenter, BLOCK_SPAN));
   const [isSatellite, setIsSatellite] = useState(false);
   const {
-    field: { value: position, onChange },
+    field: { ref, value: position, onChange },
     fieldState: { error },
   } = useController({
     control,
@@ -27,6 +27,7 @@ export default function PositionField({ control, initialCenter }) {
 
   return (
     <Field
+      ref={ref}
       label="Where is it?"
       hint={position ? "Tap the map to move the pin." : "Tap the map to drop a pin."}
       error={error?.message}

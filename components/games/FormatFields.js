@@ -11,7 +11,7 @@ import Stepper from "../common/Stepper.js";
 export default function FormatFields({ control, joinedCount }) {
   const { value: format, onChange: setFormat } = useController({ control, name: "format" }).field;
   const {
-    field: { value: capacity, onChange: setCapacity },
+    field: { ref, value: capacity, onChange: setCapacity },
     fieldState: { error },
   } = useController({ control, name: "capacity" });
   const onCourtCount = getMinCapacity(format);
@@ -26,7 +26,7 @@ export default function FormatFields({ control, joinedCount }) {
       <Field label="Format">
         <ChipGroup label="Format" options={FORMATS} value={format} onChange={handleFormatChange} />
       </Field>
-      <Field label="Players" error={error?.message}>
+      <Field ref={ref} label="Players" error={error?.message}>
         <Stepper
           title={`${capacity} players`}
           subtitle={`${onCourtCount} on court + ${formatCount(capacity - onCourtCount, "extra")}`}

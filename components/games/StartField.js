@@ -34,7 +34,7 @@ export default function StartField({ control, timeZone }) {
   const { currentTimeMs } = clock;
   const [pickerMode, setPickerMode] = useState(null);
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: "startAt" });
   const startAtMs = convertLocalFields(value, timeZone);
@@ -60,6 +60,7 @@ export default function StartField({ control, timeZone }) {
 
   return (
     <Field
+      ref={ref}
       label="When"
       hint={formatTimeZoneLabel({ startAtMs, timeZone }, clock)}
       error={error?.message}

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { ScrollView, View } from "react-native";
 import { launchApp } from "../support/app.js";
 import { createCourt } from "../support/games.js";
 import { fillField, performGesture, pressControl } from "../support/interactions.js";
@@ -70,4 +71,15 @@ test("asks for a missing pin and name", async () => {
     "Tap the map where the court is.",
     "Give the court a name of up to 60 characters.",
   ]);
+});
+
+test("scrolls to the map when only the pin is missing", async () => {
+  await launchAtCourt();
+  await pressControl("Add court");
+  await fillField("Name", "North hoop");
+  View.prototype.measureLayout.mockImplementationOnce((parentView, onMeasure) => onMeasure(0, 24));
+
+  await pressControl("Save court");
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 24 }));
 });
