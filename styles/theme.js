@@ -65,6 +65,9 @@ export const radii = { tile: 12, input: 14, flash: 16, card: 18, dialog: 20, map
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The largest scale of text in a part that does not scroll or cannot grow, such as a bar. */
+export const MAX_FIXED_TEXT_SCALE = 1.3;
+
 export const typography = {
   display: {
     fontSize: 34,

@@ -2,8 +2,15 @@ import { Text } from "react-native";
 import { colors, typography } from "../../styles/theme.js";
 
 // Large type scales less with the system setting, as the platforms' own type ramps do.
-const MAX_SCALE_BY_VARIANT = { display: 1.2, title: 1.3, heading: 1.5, button: 1.5, tag: 1.5 };
-const DEFAULT_MAX_SCALE = 2;
+const MAX_SCALE_BY_VARIANT = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.6,
+  subheading: 1.7,
+  button: 1.5,
+  tag: 1.5,
+};
+const DEFAULT_MAX_SCALE = 1.8;
 
 /** `variant` is a key of `typography`, and `color` a key of `colors`. */
 export default function AppText({ variant = "body", color, style, ...textProps }) {

@@ -12,7 +12,7 @@ export default function Chip({ label, isSelected, style, ...touchableProps }) {
       style={[layout.center, styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}
     >
-      <AppText variant="label" style={styles.label}>
+      <AppText variant="button" style={styles.label}>
         {label}
       </AppText>
     </Touchable>

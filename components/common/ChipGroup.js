@@ -17,7 +17,7 @@ export default function ChipGroup({
   return (
     <View role="radiogroup" aria-label={label} style={[layout.wrapRow, styles.group]}>
       {chunks.map((chunk) => (
-        <View key={chunk[0]} style={[layout.tightRow, layout.grow, styles.group]}>
+        <View key={chunk[0]} style={[layout.wrapRow, layout.grow, styles.group]}>
           {chunk.map((option) => (
             <Chip
               key={option}
@@ -34,5 +34,5 @@ export default function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
+  group: { gap: 6, maxWidth: "100%" },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { useStackedLayout } from "../../hooks/useStackedLayout.js";
 import { layout } from "../../styles/layout.js";
-import { MIN_TOUCH_SIZE } from "../../styles/theme.js";
+import { MIN_TOUCH_SIZE, spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import NameText from "./NameText.js";
@@ -19,16 +20,22 @@ export default function ListRow({
   style,
   ...containerProps
 }) {
+  const isStacked = useStackedLayout();
   const Container = containerProps.onPress ? Touchable : View;
-  const chevron = containerProps.onPress && <Icon name="chevron-forward" size={18} color="muted" />;
+  const chevron = containerProps.onPress && !isStacked && (
+    <Icon name="chevron-forward" size={18} color="muted" />
+  );
   return (
-    <Container style={[layout.row, styles.row, style]} {...containerProps}>
+    <Container
+      style={[layout.row, styles.row, isStacked && styles.wrappingRow, style]}
+      {...containerProps}
+    >
       {icon ? (
         <Icon name={icon} size={22} color={isDestructive ? "dangerText" : "link"} />
       ) : (
         leading
       )}
-      <View style={layout.fill}>
+      <View style={[layout.fill, isStacked && styles.wideText]}>
         <NameText
           isPlaceholder={isPlaceholder}
           variant="subheading"
@@ -46,4 +53,7 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE },
+  // Together these move a wide `leading` or `trailing` to a line of its own.
+  wrappingRow: { flexWrap: "wrap", rowGap: spacing.tiny },
+  wideText: { minWidth: "58%" },
 });

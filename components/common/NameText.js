@@ -14,7 +14,8 @@ const styles = StyleSheet.create({
     width: "70%",
     overflow: "hidden",
     borderRadius: radii.tile,
-    color: "transparent",
+    // Android treats "transparent" as no colour, and would draw the text.
+    color: colors.track,
     backgroundColor: colors.track,
     transform: [{ scaleY: 0.7 }],
   },

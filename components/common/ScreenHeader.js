@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../styles/layout.js";
-import { MIN_TOUCH_SIZE, spacing } from "../../styles/theme.js";
+import { MAX_FIXED_TEXT_SCALE, MIN_TOUCH_SIZE, spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import IconButton from "./IconButton.js";
 
@@ -15,7 +15,13 @@ export default function ScreenHeader({ title, children }) {
       <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
       <View style={layout.fill}>
         {title && (
-          <AppText variant="heading" role="heading" numberOfLines={1}>
+          <AppText
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {title}
           </AppText>
         )}
@@ -31,7 +37,12 @@ export function TabHeader({ overline, title, children }) {
     <View style={[layout.row, styles.header]}>
       <View style={layout.fill}>
         {overline && (
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+          >
             {overline}
           </AppText>
         )}

@@ -1,6 +1,12 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { layout } from "../../styles/layout.js";
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../../styles/theme.js";
+import {
+  colors,
+  MAX_FIXED_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from "../../styles/theme.js";
 import Icon from "./Icon.js";
 import Touchable from "./Touchable.js";
 
@@ -18,7 +24,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         style={styles.input}
         {...inputProps}
       />

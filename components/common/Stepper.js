@@ -1,3 +1,5 @@
+import { View } from "react-native";
+import { layout } from "../../styles/layout.js";
 import IconButton from "./IconButton.js";
 import ListCard from "./ListCard.js";
 import ListRow from "./ListRow.js";
@@ -10,7 +12,7 @@ export default function Stepper({ title, subtitle, pluralNoun, value, min, max, 
         subtitle={subtitle}
         aria-live="polite"
         trailing={
-          <>
+          <View style={layout.row}>
             <IconButton
               icon="remove"
               label={`Fewer ${pluralNoun}`}
@@ -23,7 +25,7 @@ export default function Stepper({ title, subtitle, pluralNoun, value, min, max, 
               isDisabled={value >= max}
               onPress={() => onChange(value + 1)}
             />
-          </>
+          </View>
         }
       />
     </ListCard>

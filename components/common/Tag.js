@@ -13,5 +13,10 @@ export default function Tag({ label, color = "link" }) {
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: radii.pill },
+  tag: {
+    alignItems: "center",
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radii.pill,
+  },
 });

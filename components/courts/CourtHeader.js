@@ -15,7 +15,7 @@ import Tag from "../common/Tag.js";
 import Touchable from "../common/Touchable.js";
 import CourtBackground from "./CourtBackground.js";
 
-const ACTION_PROPS = { variant: "secondary", isCompact: true, style: layout.fill };
+const ACTION_PROPS = { variant: "secondary", isCompact: true, style: layout.grow };
 
 /** `topBarHeight` is the space that CourtTopBar covers. */
 export default function CourtHeader({ court, topBarHeight }) {
@@ -42,7 +42,7 @@ export default function CourtHeader({ court, topBarHeight }) {
       </View>
 
       <View style={[layout.column, styles.section]}>
-        <View style={layout.tightRow}>
+        <View style={layout.wrapRow}>
           <Button
             {...ACTION_PROPS}
             label="Directions"

@@ -6,6 +6,7 @@ import { countOpenSpots } from "../../functions/domain/roster.js";
 import { useCachedCourt } from "../../hooks/useCourts.js";
 import { useCachedPlayer } from "../../hooks/usePlayers.js";
 import { useJoinButton } from "../../hooks/useRosterActions.js";
+import { useStackedLayout } from "../../hooks/useStackedLayout.js";
 import { useUserId } from "../../stores/sessionStore.js";
 import { layout } from "../../styles/layout.js";
 import { formatGameState, getMembershipTag } from "../../utils/gameLabels.js";
@@ -22,6 +23,7 @@ import StartTile from "./StartTile.js";
 /** In a court's own list, `isAtCourt` titles the game by its organiser instead of its court. */
 function GameCard({ game, isAtCourt = false }) {
   const navigation = useNavigation();
+  const isStacked = useStackedLayout();
   const court = useCachedCourt(game.courtId);
   const organiser = useCachedPlayer(game.organiserId);
   const membershipTag = getMembershipTag(game, useUserId());
@@ -31,7 +33,7 @@ function GameCard({ game, isAtCourt = false }) {
   // A screen reader would merge an accessible card's controls, so it opens the game by its title.
   return (
     <Card role="none" accessible={false} onPress={handleOpen} style={styles.card}>
-      <View style={layout.tightRow}>
+      <View style={isStacked ? layout.tightColumn : layout.tightRow}>
         <ListRow
           leading={<StartTile game={game} />}
           title={isAtCourt ? `${game.format} with ${organiser.displayName}` : court.name}
@@ -39,9 +41,13 @@ function GameCard({ game, isAtCourt = false }) {
           subtitle={joinDetails(!isAtCourt && game.format, state)}
           trailing={null}
           onPress={handleOpen}
-          style={styles.summary}
+          style={[styles.summary, !isStacked && layout.fill]}
         />
-        {membershipTag ? <Tag {...membershipTag} /> : <JoinButton key={game.id} game={game} />}
+        {membershipTag ? (
+          <Tag {...membershipTag} />
+        ) : (
+          <JoinButton key={game.id} game={game} style={!isStacked && styles.joinButton} />
+        )}
       </View>
       <View style={layout.tightRow}>
         <AvatarStack userIds={game.playerIds} />
@@ -63,13 +69,13 @@ function GameCard({ game, isAtCourt = false }) {
 
 export default memo(GameCard);
 
-function JoinButton({ game }) {
+function JoinButton({ game, style }) {
   const variant = countOpenSpots(game) > 0 ? "primary" : "secondary";
-  return <Button {...useJoinButton(game)} variant={variant} isCompact style={styles.joinButton} />;
+  return <Button {...useJoinButton(game)} variant={variant} isCompact style={style} />;
 }
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 14 },
-  summary: { flex: 1, gap: 10 },
+  summary: { gap: 10 },
   joinButton: { minWidth: 64, maxWidth: "37%", paddingHorizontal: 12 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { formatAvailability, getRosterCounts } from "../../functions/domain/gameText.js";
 import { countOpenSpots } from "../../functions/domain/roster.js";
 import { useCachedPlayer } from "../../hooks/usePlayers.js";
+import { useStackedLayout } from "../../hooks/useStackedLayout.js";
 import { layout } from "../../styles/layout.js";
 import { colors, radii, rankColors, spacing } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
@@ -13,13 +14,13 @@ import Avatar from "../players/Avatar.js";
 import PlayerLink from "../players/PlayerLink.js";
 import SpotsBar from "./SpotsBar.js";
 
-const COLUMN_COUNT = 4;
 const AVATAR_SIZE = 54;
 
 export default function RosterCard({ game, isActive }) {
   const counts = getRosterCounts(game);
+  const columnCount = useColumnCount();
   // Open spots only complete the last row; the bar shows the rest.
-  const freeCellCount = COLUMN_COUNT - (counts.joinedCount % COLUMN_COUNT);
+  const freeCellCount = columnCount - (counts.joinedCount % columnCount);
   const openCellCount = isActive ? Math.min(countOpenSpots(game), freeCellCount) : 0;
 
   return (
@@ -39,12 +40,7 @@ export default function RosterCard({ game, isActive }) {
           />
         ))}
         {Array.from({ length: openCellCount }, (_, index) => (
-          <View key={index} aria-hidden style={styles.cell}>
-            <View style={[layout.center, styles.openSpot]}>
-              <Icon name="add" color="muted" />
-            </View>
-            <AppText variant="caption">Open</AppText>
-          </View>
+          <OpenCell key={index} />
         ))}
       </View>
     </Card>
@@ -69,12 +65,31 @@ export function WaitlistCard({ game }) {
   );
 }
 
+function useColumnCount() {
+  return useStackedLayout() ? 2 : 4;
+}
+
+function useCellStyle() {
+  return [styles.cell, { width: `${100 / useColumnCount()}%` }];
+}
+
+function OpenCell() {
+  return (
+    <View aria-hidden style={useCellStyle()}>
+      <View style={[layout.center, styles.openSpot]}>
+        <Icon name="add" color="muted" />
+      </View>
+      <AppText variant="caption">Open</AppText>
+    </View>
+  );
+}
+
 function PlayerCell({ userId, caption, isCheckedIn }) {
   const player = useCachedPlayer(userId);
   const captionText = caption || player.rank;
   const label = [player.displayName, captionText, isCheckedIn && "here"].filter(Boolean).join(", ");
   return (
-    <PlayerLink player={player} aria-label={label} style={styles.cell}>
+    <PlayerLink player={player} aria-label={label} style={useCellStyle()}>
       <View style={styles.avatar}>
         <Avatar
           player={player}
@@ -109,7 +124,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.gap,
     marginHorizontal: -spacing.small,
   },
-  cell: { width: `${100 / COLUMN_COUNT}%`, alignItems: "center", paddingHorizontal: 2 },
+  cell: { alignItems: "center", paddingHorizontal: 2 },
   avatar: { marginBottom: spacing.tiny },
   text: { maxWidth: "100%" },
   caption: { fontSize: 12 },

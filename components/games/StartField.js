@@ -72,7 +72,7 @@ export default function StartField({ control, timeZone }) {
         value={getDayOffset(startAtMs, currentTimeMs, timeZone)}
         onChange={(dayOffset) => setDate(addLocalDays(currentTimeMs, dayOffset, timeZone))}
       />
-      <View style={layout.tightRow}>
+      <View style={layout.wrapRow}>
         <PickerButton
           label="Date"
           icon="calendar-outline"
@@ -117,7 +117,8 @@ function PickerButton({ label, icon, text, onPress }) {
 
 const styles = StyleSheet.create({
   pickerButton: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: "45%",
     padding: spacing.gap,
     borderRadius: radii.input,
     borderColor: colors.inputBorder,

@@ -4,7 +4,7 @@ import { sortByDistance } from "../../functions/domain/geography.js";
 import { sortByNumber } from "../../functions/domain/lists.js";
 import { useMapOrigin } from "../../hooks/useMapView.js";
 import { layout } from "../../styles/layout.js";
-import { colors, radii, spacing } from "../../styles/theme.js";
+import { colors, MAX_FIXED_TEXT_SCALE, radii, spacing } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
 import Tag from "../common/Tag.js";
@@ -19,7 +19,7 @@ const HEADER_HEIGHT = 52;
 export default function CourtCarousel({ mapContent }) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const imageHeight = windowHeight / fontScale >= MIN_WINDOW_HEIGHT_FOR_IMAGES ? 72 : 0;
-  const cardHeight = imageHeight + 24 + 60 * Math.min(fontScale, 2);
+  const cardHeight = imageHeight + 24 + 60 * Math.min(fontScale, MAX_FIXED_TEXT_SCALE);
 
   return (
     <View style={[styles.panel, { height: HEADER_HEIGHT + cardHeight + spacing.gap }]}>
@@ -41,7 +41,13 @@ function CourtCards({ mapContent: { courts, gamesByCourtId }, imageHeight }) {
   return (
     <>
       <View style={[layout.tightRow, styles.header]}>
-        <AppText variant="heading" role="heading" numberOfLines={1} style={layout.shrink}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          style={layout.shrink}
+        >
           Courts nearby
         </AppText>
         <Tag label={courts.length} />

@@ -45,8 +45,8 @@ export default function NearbyGameList({ mapContent, onShowMap }) {
             value={filters.day}
             onChange={(day) => updateFilters({ day })}
           />
-          <View style={layout.tightRow}>
-            <View style={layout.fill}>
+          <View style={layout.wrapRow}>
+            <View style={layout.grow}>
               <ChipGroup
                 label="Format"
                 isOptional

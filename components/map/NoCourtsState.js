@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "../../stores/sessionStore.js";
 import { layout } from "../../styles/layout.js";
-import { spacing } from "../../styles/theme.js";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
 import Logo from "../common/Logo.js";
@@ -63,10 +63,20 @@ function PanelMessage({ hasLogo, title, message, children }) {
   return (
     <View style={[styles.container, layout.center]}>
       {hasLogo && <Logo size={48} />}
-      <AppText variant="heading" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        variant="heading"
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {title}
       </AppText>
-      <AppText variant="caption" style={layout.centerText}>
+      <AppText
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        variant="caption"
+        style={layout.centerText}
+      >
         {message}
       </AppText>
       {children}

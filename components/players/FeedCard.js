@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { useClock } from "../../contexts/ClockContext.js";
 import { useCachedCourt } from "../../hooks/useCourts.js";
 import { useLiveGame } from "../../hooks/useGames.js";
@@ -8,7 +8,6 @@ import { layout } from "../../styles/layout.js";
 import { colors, radii } from "../../styles/theme.js";
 import { formatGameState } from "../../utils/gameLabels.js";
 import { joinDetails } from "../../utils/labels.js";
-import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import ElapsedTime from "../common/ElapsedTime.js";
 import ListRow from "../common/ListRow.js";
@@ -33,7 +32,7 @@ export default function FeedCard({ activity }) {
       <View style={layout.row}>
         <AvatarLink userId={userId} size={38} />
         <NameText isPlaceholder={isPlaceholder} style={layout.fill}>
-          <AppText variant="subheading">{displayName}</AppText> {PHRASE_BY_TYPE[type]}
+          <Text style={styles.name}>{displayName}</Text> {PHRASE_BY_TYPE[type]}
         </NameText>
         <ElapsedTime sinceMs={createdAtMs} />
       </View>
@@ -72,6 +71,7 @@ function GameSubject({ gameId, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  name: { fontWeight: "700" },
   subject: {
     minHeight: 72,
     padding: 10,

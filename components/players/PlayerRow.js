@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatCount } from "../../functions/domain/textFormat.js";
 import { useCachedPlayer } from "../../hooks/usePlayers.js";
+import { useStackedLayout } from "../../hooks/useStackedLayout.js";
 import { layout } from "../../styles/layout.js";
 import { rankColors } from "../../styles/theme.js";
 import { joinDetails } from "../../utils/labels.js";
@@ -12,9 +13,10 @@ import Avatar from "./Avatar.js";
 /** A card that opens a player's profile. `action` is an optional control beside the name. */
 export default function PlayerRow({ player, action }) {
   const navigation = useNavigation();
+  const isStacked = useStackedLayout();
   return (
     <ListCard>
-      <View style={layout.tightRow}>
+      <View style={isStacked ? layout.tightColumn : layout.tightRow}>
         <ListRow
           leading={<Avatar player={player} size={48} ringColor={rankColors[player.rank]} />}
           title={player.displayName}
@@ -25,7 +27,7 @@ export default function PlayerRow({ player, action }) {
           }
           trailing={action ? null : undefined}
           onPress={() => navigation.navigate("Player", { userId: player.id })}
-          style={layout.fill}
+          style={!isStacked && layout.fill}
         />
         {action}
       </View>

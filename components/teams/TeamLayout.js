@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useStackedLayout } from "../../hooks/useStackedLayout.js";
 import { layout } from "../../styles/layout.js";
 import { colors, spacing, teamColorNames } from "../../styles/theme.js";
 import Card from "../common/Card.js";
@@ -6,17 +7,19 @@ import SectionHeader from "../common/SectionHeader.js";
 
 /** Teams A and B side by side, and team C below. The member `raisedId` draws above the others. */
 export default function TeamLayout({ teams, getTeamDetail, renderMember, raisedId }) {
+  const isStacked = useStackedLayout();
   const getRaisedStyle = (ids) => ids.includes(raisedId) && styles.raised;
 
   function renderTeam(teamName, detail) {
     const color = teamColorNames[teamName];
-    const isFullWidth = teamName === "C";
+    const isWaiting = teamName === "C";
     return (
       <Card
         aria-label={`Team ${teamName}`}
         style={[
           styles.team,
-          !isFullWidth && [layout.fill, { borderColor: colors[color] }],
+          !isWaiting && { borderColor: colors[color] },
+          !isWaiting && !isStacked && layout.fill,
           getRaisedStyle(teams[teamName]),
         ]}
       >
@@ -32,7 +35,11 @@ export default function TeamLayout({ teams, getTeamDetail, renderMember, raisedI
           {teams[teamName].map((id) => (
             <View
               key={id}
-              style={[styles.member, isFullWidth && styles.halfWidthMember, getRaisedStyle([id])]}
+              style={[
+                styles.member,
+                isWaiting && !isStacked && styles.halfWidthMember,
+                getRaisedStyle([id]),
+              ]}
             >
               {renderMember(id)}
             </View>
@@ -44,7 +51,9 @@ export default function TeamLayout({ teams, getTeamDetail, renderMember, raisedI
 
   return (
     <>
-      <View style={[styles.sides, getRaisedStyle([...teams.A, ...teams.B])]}>
+      <View
+        style={[isStacked ? layout.column : styles.sides, getRaisedStyle([...teams.A, ...teams.B])]}
+      >
         {renderTeam("A", getTeamDetail("A"))}
         {renderTeam("B", getTeamDetail("B"))}
       </View>
