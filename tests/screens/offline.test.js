@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { OFFLINE_COPY_KEY } from "../../stores/offlineCopyFormat.js";
@@ -79,4 +80,16 @@ test("replaces a corrupt copy", async () => {
   await launchApp({ player });
 
   expect(JSON.parse(await waitForOfflineCopy(player.displayName)).ownerId).toBe(player.id);
+});
+
+test("opens a game from a copy in format version 1", async () => {
+  const player = await createPlayer();
+  const copy = readFileSync("tests/support/offlineCopyVersion1.json", "utf8");
+  await AsyncStorage.setItem(OFFLINE_COPY_KEY, copy.replaceAll("OWNER_ID", player.id));
+  await launchApp({ player, isOnline: false });
+  await openTab("Games");
+
+  await pressControl("Mill Street");
+
+  expect(await screen.findByText("Note from Alex")).toBeOnTheScreen();
 });
