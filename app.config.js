@@ -46,6 +46,8 @@ export default {
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: colors.background },
     ],
+    // The app is in English only. Android would otherwise mirror it, sign-in code included.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-location",
       {
