@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import { useServices } from "../contexts/DependenciesContext.js";
+import { useCacheStore } from "../stores/cacheStore.js";
 import { useUserId } from "../stores/sessionStore.js";
+import { PAGE_SIZE } from "../utils/pages.js";
 import { useAction } from "./useAction.js";
 import { useLiveDocument } from "./useLiveData.js";
 import { usePagedList } from "./usePagedList.js";
@@ -26,5 +28,9 @@ export function useFollowList(userId, relation) {
   const getPages =
     relation === "followers" ? followService.getFollowerPages : followService.getFollowingPages;
   const pageSource = useMemo(() => getPages(userId), [getPages, userId]);
-  return usePagedList(`${relation}_${userId}`, pageSource);
+  const list = usePagedList(`${relation}_${userId}`, pageSource);
+  // Later pages have no listener, but `useFollow` caches null for a follow that has ended.
+  const followById = useCacheStore((state) => state.follows);
+  const isCurrent = (follow, index) => index < PAGE_SIZE || followById[follow.id] !== null;
+  return { ...list, data: list.data?.filter(isCurrent) };
 }

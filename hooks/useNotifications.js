@@ -6,7 +6,7 @@ import { useUserId } from "../stores/sessionStore.js";
 import { NOTIFICATION_LIST_ID } from "../utils/pages.js";
 import { ignoreError } from "../utils/promises.js";
 import { useCachedMatches } from "./useLiveData.js";
-import { usePagedList } from "./usePagedList.js";
+import { updateListItems, usePagedList } from "./usePagedList.js";
 
 /** Counts unread notifications, except those older than the newest read one. */
 export function useUnreadCount() {
@@ -35,7 +35,11 @@ export function useNotificationList() {
   useFocusEffect(
     useCallback(() => {
       const unreadIds = (list.data ?? []).filter((item) => !item.readAtMs).map((item) => item.id);
-      if (unreadIds.length > 0) notificationService.markAsRead(unreadIds).catch(ignoreError);
+      if (unreadIds.length === 0) return;
+      notificationService.markAsRead(unreadIds).catch(ignoreError);
+      updateListItems(NOTIFICATION_LIST_ID, (item) =>
+        unreadIds.includes(item.id) ? { ...item, readAtMs: Date.now() } : item,
+      );
     }, [notificationService, list.data]),
   );
 

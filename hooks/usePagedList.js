@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 import { cacheDocument, getCachedDocument, useCacheStore } from "../stores/cacheStore.js";
 import { useIsOnline } from "../stores/sessionStore.js";
 import { appendPage, replaceFirstPage } from "../utils/pages.js";
@@ -15,8 +15,14 @@ import { useSubscription } from "./useSubscription.js";
 export function usePagedList(listId, pageSource) {
   const isOnline = useIsOnline();
   const list = useCacheStore((state) => state.pagedLists[listId]);
+  const loadedSourceRef = useRef(null);
   const onData = useCallback(
-    (page) => updateList(listId, (cachedList) => replaceFirstPage(cachedList, page)),
+    (page, source) => {
+      // Later pages from another source, such as the feed before a block, no longer apply.
+      const isSameSource = source === loadedSourceRef.current;
+      loadedSourceRef.current = source;
+      updateList(listId, (cachedList) => replaceFirstPage(isSameSource ? cachedList : null, page));
+    },
     [listId],
   );
   const { hasLoaded, error, retry } = useSubscription({
@@ -43,6 +49,11 @@ export function usePagedList(listId, pageSource) {
     loadNextPage,
     isLoadingNextPage: nextPageAction.isPending,
   };
+}
+
+/** Applies the player's own change to a list. Only its first page has a listener to do that. */
+export function updateListItems(listId, getNextItem) {
+  updateList(listId, (list) => ({ ...list, items: list.items.map(getNextItem) }));
 }
 
 function subscribeToFirstPage(pageSource, observer) {

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { seedFollows } from "../../dev/fixtures.js";
 import { collections, firestore } from "../../functions/common/database.js";
 import { launchApp } from "../support/app.js";
 import { createFinishedGame, createGame } from "../support/games.js";
 import { openTab, pressControl } from "../support/interactions.js";
+import { getListItems, loadSecondPage } from "../support/lists.js";
 import { createPlayer, createPlayers, createUniqueId } from "../support/players.js";
 
 test("is in order and complete across pages for a player who follows 100 others", async () => {
@@ -33,28 +33,43 @@ test("is in order and complete across pages for a player who follows 100 others"
   expect(loadedItems).toEqual(activities);
 });
 
-test("loads the next page at the end of the list", async () => {
-  const [player, followee, otherFollowee] = await createPlayers(3);
-  await seedFollows(player.id, [followee.id, otherFollowee.id]);
-  const batch = firestore.batch();
-  for (let index = 0; index <= 20; index += 1) {
-    const userId = index === 0 ? otherFollowee.id : followee.id;
-    batch.set(collections.activities.doc(), {
-      userId,
-      type: "rank_up",
-      refId: "Starter",
-      createdAtMs: index,
-    });
+describe("the second page", () => {
+  /** Opens a Feed with 20 activities of one player, and then one of `laterFollowee`. */
+  async function openTwoPageFeed() {
+    const [player, followee, laterFollowee] = await createPlayers(3);
+    await seedFollows(player.id, [followee.id, laterFollowee.id]);
+    const batch = firestore.batch();
+    for (let index = 0; index <= 20; index += 1) {
+      const userId = index === 0 ? laterFollowee.id : followee.id;
+      batch.set(collections.activities.doc(), {
+        userId,
+        type: "rank_up",
+        refId: "Starter",
+        createdAtMs: index,
+      });
+    }
+    await batch.commit();
+    await launchApp({ player });
+    await openTab("Feed");
+    return { player, laterFollowee };
   }
-  await batch.commit();
-  await launchApp({ player });
-  await openTab("Feed");
-  await screen.findAllByText(`${followee.displayName} ranked up`);
-  const getListProps = () => screen.UNSAFE_getByType(FlashList.type).props;
 
-  act(() => getListProps().onEndReached());
+  test("loads at the end of the list", async () => {
+    const { laterFollowee } = await openTwoPageFeed();
 
-  await waitFor(() => expect(getListProps().data[20]).toMatchObject({ userId: otherFollowee.id }));
+    await loadSecondPage();
+
+    expect(getListItems()[20]).toMatchObject({ userId: laterFollowee.id });
+  });
+
+  test("loses a player's activity when they are blocked", async () => {
+    const { player, laterFollowee } = await openTwoPageFeed();
+    await loadSecondPage();
+
+    await player.callFunction("blockPlayer", { userId: laterFollowee.id });
+
+    await waitFor(() => expect(getListItems()).toHaveLength(20));
+  });
 });
 
 test("opens an item's game", async () => {

@@ -1,7 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { firestore } from "../../functions/common/database.js";
+import { writeNotification } from "../../functions/notifications/notifications.js";
 import { launchApp } from "../support/app.js";
 import { createGame } from "../support/games.js";
 import { openTab, pressControl } from "../support/interactions.js";
+import { getListItems, loadSecondPage } from "../support/lists.js";
 import { createPlayers } from "../support/players.js";
 
 describe("notifications", () => {
@@ -29,6 +32,22 @@ describe("notifications", () => {
     await openTab("Alerts");
 
     expect(await screen.findByLabelText("Alerts")).toBeOnTheScreen();
+  });
+
+  test("on the second page are read once it has loaded", async () => {
+    const [player, follower] = await createPlayers(2);
+    const batch = firestore.batch();
+    for (let index = 1; index <= 21; index += 1) {
+      const notification = { type: "new_follower", userId: player.id, eventKey: index };
+      writeNotification(batch, notification, { callerId: follower.id, currentTimeMs: index });
+    }
+    await batch.commit();
+    await launchApp({ player });
+    await openTab("Alerts");
+
+    await loadSecondPage();
+
+    await waitFor(() => expect(getListItems()[20].readAtMs).toEqual(expect.any(Number)));
   });
 
   test("open their game from the flash message", async () => {
