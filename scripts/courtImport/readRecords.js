@@ -30,8 +30,10 @@ export async function readRecords(filePath) {
   );
   const outlineNodeIds = new Set(items.flatMap((item) => item?.nodes ?? []));
   return items.map((item, index) => {
-    const { sourceId, points, tags } =
-      item?.type === "Feature" ? parseFeature(item) : parseElement(item ?? {}, nodeById);
+    const isFeature = item?.type === "Feature" || Boolean(item?.geometry?.coordinates);
+    const { sourceId, points, tags } = isFeature
+      ? parseFeature(item)
+      : parseElement(item ?? {}, nodeById);
     return {
       label: sourceId ?? `record ${index + 1}`,
       sourceId,

@@ -113,6 +113,15 @@ test("reads a GeoJSON polygon with a byte order mark at its centre", async () =>
   expect(await fetchImportedCourts()).toMatchObject([{ lat: expect.closeTo(lat, 7) }]);
 });
 
+test("reads a GeoJSON feature whose type is in upper case", async () => {
+  const geometry = { type: "Point", coordinates: [origin.lng, origin.lat] };
+  const feature = { type: "FEATURE", properties: { name: "Mill Park" }, geometry };
+
+  await importText(JSON.stringify({ features: [feature] }));
+
+  expect(await fetchImportedCourts()).toMatchObject([{ name: "Mill Park" }]);
+});
+
 test("positions a way by its outline nodes", async () => {
   const nodes = [0, 100].map((northMeters) => ({ ...createNode(northMeters), tags: undefined }));
   const way = { type: "way", id: nodes[0].id, nodes: getIds(nodes), tags: { name: "Mill Park" } };
