@@ -21,6 +21,8 @@ export default function GameSummary({ game }) {
   const court = useCachedCourt(game.courtId);
   const { openDirections } = useExternalLinks();
   const countdown = formatCountdown(game, clock.currentTimeMs);
+  // The no-break space keeps "PM" on the line of its time.
+  const time = formatTime(game.startAtMs, game.timeZone, clock).replace(" ", "\u00A0");
   const timeZoneLabel = formatTimeZoneLabel(game, clock);
   const userId = useUserId();
   const showsMembership = isGameActive(game, clock.currentTimeMs) && game.organiserId !== userId;
@@ -36,8 +38,7 @@ export default function GameSummary({ game }) {
           {membershipTag && <Tag {...membershipTag} />}
         </View>
         <AppText variant="display" role="heading">
-          {formatDay(game.startAtMs, game.timeZone, clock)},{" "}
-          {formatTime(game.startAtMs, game.timeZone, clock)}
+          {formatDay(game.startAtMs, game.timeZone, clock)}, {time}
         </AppText>
         {timeZoneLabel && (
           <AppText variant="caption" color="secondary">
