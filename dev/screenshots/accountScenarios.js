@@ -73,7 +73,7 @@ export async function captureSignInScreens(browser) {
 }
 
 export async function captureAccountScreens(browser) {
-  const { captureScreen, tapControl, fillField, openTab, goBack, scrollToText, closeSession } =
+  const { captureScreen, tapControl, fillField, openTab, goBack, closeSession } =
     await openCaptureSession(browser, { displayName: "Ana" });
   await openTab("Alerts");
   await captureScreen("social-alerts", "New follower");
@@ -110,8 +110,7 @@ export async function captureAccountScreens(browser) {
     await captureScreen(`profile-${name}`);
     await goBack();
   }
-  await scrollToText("Delete account");
-  await captureScreen("profile-settings");
+  await captureScreen("profile-settings", "Delete account", { scrollsToText: true });
   await tapControl("Delete account");
   await captureScreen("profile-delete");
   await tapControl("Keep it");

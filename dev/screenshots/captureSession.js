@@ -15,11 +15,12 @@ export async function openCaptureSession(browser, { displayName, ...options } = 
   const { page } = preview;
   const devToolsSession = await page.context().newCDPSession(page);
 
-  async function captureScreen(name, expectedText) {
+  async function captureScreen(name, expectedText, { scrollsToText = false } = {}) {
     if (expectedText) await preview.waitForText(expectedText);
     for (const { width, height, insets } of DEVICES) {
       await devToolsSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await page.setViewportSize({ width, height });
+      if (scrollsToText) await scrollToText(expectedText);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${width}x${height}/${name}.png` });
     }
@@ -39,7 +40,6 @@ export async function openCaptureSession(browser, { displayName, ...options } = 
   return {
     ...preview,
     captureScreen,
-    scrollToText,
     emitPushMessage,
     closeSession: () => page.context().close(),
   };

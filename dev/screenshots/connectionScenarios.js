@@ -109,7 +109,7 @@ export async function captureCachedScreens(browser) {
   const { page, captureScreen, tapControl, openTab, goBack, closeSession } =
     await openCaptureSession(browser, { displayName: "Marco" });
   await page.clock.install();
-  await tapControl(/^Pin: Mill Street/);
+  await tapControl("Pin: Mill Street, 1 game coming up");
   await page.route(`${getOrigin("functions")}/**`, (route) => route.abort());
   await tapControl("Join");
   await captureScreen("saved-join-error", "Retry");

@@ -3,8 +3,10 @@ import { seedGame } from "../fixtures.js";
 import { openCaptureSession } from "./captureSession.js";
 
 export async function captureGameScreens(browser) {
-  const { captureScreen, tapControl, openTab, goBack, scrollToText, closeSession } =
-    await openCaptureSession(browser, { displayName: "Ana" });
+  const { captureScreen, tapControl, openTab, goBack, closeSession } = await openCaptureSession(
+    browser,
+    { displayName: "Ana" },
+  );
   await openTab("Games");
   await captureScreen("games", "Give respect");
   await tapControl(/Harbour Courts 5v5/);
@@ -13,8 +15,7 @@ export async function captureGameScreens(browser) {
   await tapControl(/Union Hall Gym/);
   await captureScreen("game-20-players", "Players 20/20");
   await goBack();
-  await scrollToText("No result");
-  await captureScreen("games-history");
+  await captureScreen("games-history", "No result", { scrollsToText: true });
   await tapControl(/^The Cage/);
   await captureScreen("game-cancelled", "This game was cancelled.");
   await closeSession();
@@ -71,7 +72,7 @@ async function captureTeamForming(browser) {
   await captureScreen("day-attendance");
   await tapControl("Add a guest");
   await fillField("Guest's name", "Luis");
-  await captureScreen("day-guest");
+  await captureScreen("day-guest", "Add guest", { scrollsToText: true });
   await tapControl("Add guest");
   await tapControl("Balance");
   await captureScreen("day-teams", "Team C");

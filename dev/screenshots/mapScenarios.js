@@ -67,8 +67,10 @@ export async function captureDenseMap(browser) {
     });
   }
 
-  const { page, captureScreen, tapControl, fillField, scrollToText, closeSession } =
-    await openCaptureSession(browser, { displayName: "Ana" });
+  const { page, captureScreen, tapControl, fillField, closeSession } = await openCaptureSession(
+    browser,
+    { displayName: "Ana" },
+  );
   await fillField("City, court or game code", "Porto Portugal");
   await tapControl(/^Porto Porto, Portugal/);
   await captureScreen("map-counts", "Zoom in to see courts");
@@ -77,7 +79,6 @@ export async function captureDenseMap(browser) {
   await captureScreen("map-clusters", "7 games ahead");
   await tapControl(new RegExp(`^${courts[0].name} `));
   await captureScreen("map-court-imported", "Upcoming games");
-  await scrollToText("3v3 with");
-  await captureScreen("map-court-scrolled");
+  await captureScreen("map-court-scrolled", "3v3 with", { scrollsToText: true });
   await closeSession();
 }
