@@ -17,7 +17,9 @@ export async function removeGame(gameId) {
     const game = { ...storedGame, note: null, guests };
     if (isGameActive(game, currentTimeMs)) {
       writeCancellation(transaction, game, { callerId: null, currentTimeMs });
-    } else writeGame(transaction, storedGame, game, currentTimeMs);
+    } else {
+      writeGame(transaction, storedGame, game, currentTimeMs);
+    }
   });
   await resolveReports(gameId);
   return `Removed game ${gameId}`;
