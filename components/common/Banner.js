@@ -1,12 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../styles/layout.js";
-import {
-  colors,
-  MAX_FIXED_TEXT_SCALE,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-} from "../../styles/theme.js";
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import Touchable from "./Touchable.js";
@@ -17,14 +11,14 @@ export default function Banner({ icon, title, message, isWarning = false, action
     <View style={[layout.tightRow, styles.banner, isWarning && styles.warning]}>
       <Icon name={icon} size={18} color={color} />
       <AppText
-        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        isInFixedArea
         variant="caption"
         color={color}
         aria-live="polite"
         style={styles.message}
       >
         {title && (
-          <AppText maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} variant="label" color={color}>
+          <AppText isInFixedArea variant="label" color={color}>
             {title}
           </AppText>
         )}
@@ -33,7 +27,7 @@ export default function Banner({ icon, title, message, isWarning = false, action
       </AppText>
       {actionLabel && (
         <Touchable onPress={() => onAction()} style={[layout.center, styles.action]}>
-          <AppText maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} variant="label" color={color}>
+          <AppText isInFixedArea variant="label" color={color}>
             {actionLabel}
           </AppText>
         </Touchable>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKeyboardVisibility } from "../../hooks/useKeyboardVisibility.js";
 import { useIsOnline } from "../../stores/sessionStore.js";
 import { layout } from "../../styles/layout.js";
-import { colors, MAX_FIXED_TEXT_SCALE, spacing } from "../../styles/theme.js";
+import { colors, spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 
 /** A screen's main actions, at equal widths. `hint` and `offlineHint` say why one is disabled. */
@@ -18,11 +18,7 @@ export default function BottomBar({ hint, offlineHint, children }) {
       style={[styles.bar, { paddingBottom: Math.max(spacing.gap, bottomInset + spacing.tiny) }]}
     >
       {visibleHint && (
-        <AppText
-          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-          variant="caption"
-          style={layout.centerText}
-        >
+        <AppText isInFixedArea variant="caption" style={layout.centerText}>
           {visibleHint}
         </AppText>
       )}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../styles/layout.js";
-import { MAX_FIXED_TEXT_SCALE, MIN_TOUCH_SIZE, spacing } from "../../styles/theme.js";
+import { MIN_TOUCH_SIZE, spacing } from "../../styles/theme.js";
 import AppText from "./AppText.js";
 import IconButton from "./IconButton.js";
 
@@ -16,7 +16,7 @@ export default function ScreenHeader({ title, children }) {
       <View style={layout.fill}>
         {title && (
           <AppText
-            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            isInFixedArea
             variant="heading"
             role="heading"
             numberOfLines={1}
@@ -37,12 +37,7 @@ export function TabHeader({ overline, title, children }) {
     <View style={[layout.row, styles.header]}>
       <View style={layout.fill}>
         {overline && (
-          <AppText
-            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-            variant="caption"
-            color="secondary"
-            numberOfLines={1}
-          >
+          <AppText isInFixedArea variant="caption" color="secondary" numberOfLines={1}>
             {overline}
           </AppText>
         )}

@@ -6,7 +6,7 @@ import { isGameToday } from "../../functions/domain/gameStatus.js";
 import { formatAvailability, getRosterCounts } from "../../functions/domain/gameText.js";
 import { formatShortDay, formatStartTime } from "../../functions/domain/timeText.js";
 import { useDistanceText } from "../../hooks/useCourts.js";
-import { MAX_FIXED_TEXT_SCALE, spacing } from "../../styles/theme.js";
+import { spacing } from "../../styles/theme.js";
 import { listCourtFacts } from "../../utils/courtText.js";
 import { joinDetails } from "../../utils/labels.js";
 import AppText from "../common/AppText.js";
@@ -23,22 +23,18 @@ function CourtCard({ court, nextGame, imageHeight }) {
     >
       {imageHeight > 0 && <CourtImage court={court} style={{ height: imageHeight }} />}
       <View style={styles.text}>
-        <AppText
-          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-          variant="subheading"
-          numberOfLines={1}
-        >
+        <AppText isInFixedArea variant="subheading" numberOfLines={1}>
           {court.name}
         </AppText>
         {details !== "" && (
-          <AppText maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} variant="caption" numberOfLines={1}>
+          <AppText isInFixedArea variant="caption" numberOfLines={1}>
             {details}
           </AppText>
         )}
         {nextGame ? (
           <NextGameText game={nextGame} />
         ) : (
-          <AppText maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} variant="caption">
+          <AppText isInFixedArea variant="caption">
             No games planned
           </AppText>
         )}
@@ -54,7 +50,7 @@ function NextGameText({ game }) {
   const start = `${formatShortDay(game.startAtMs, game.timeZone, clock)} ${formatStartTime(game, clock)}`;
   return (
     <AppText
-      maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      isInFixedArea
       variant="caption"
       color={isGameToday(game, clock.currentTimeMs) ? "orangeText" : "link"}
       numberOfLines={1}

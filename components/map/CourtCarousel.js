@@ -42,7 +42,7 @@ function CourtCards({ mapContent: { courts, gamesByCourtId }, imageHeight }) {
     <>
       <View style={[layout.tightRow, styles.header]}>
         <AppText
-          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          isInFixedArea
           variant="heading"
           role="heading"
           numberOfLines={1}

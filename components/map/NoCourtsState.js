@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "../../stores/sessionStore.js";
 import { layout } from "../../styles/layout.js";
-import { MAX_FIXED_TEXT_SCALE, spacing } from "../../styles/theme.js";
+import { spacing } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
 import Logo from "../common/Logo.js";
@@ -64,7 +64,7 @@ function PanelMessage({ hasLogo, title, message, children }) {
     <View style={[styles.container, layout.center]}>
       {hasLogo && <Logo size={48} />}
       <AppText
-        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        isInFixedArea
         variant="heading"
         role="heading"
         numberOfLines={1}
@@ -72,11 +72,7 @@ function PanelMessage({ hasLogo, title, message, children }) {
       >
         {title}
       </AppText>
-      <AppText
-        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-        variant="caption"
-        style={layout.centerText}
-      >
+      <AppText isInFixedArea variant="caption" style={layout.centerText}>
         {message}
       </AppText>
       {children}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../styles/layout.js";
-import { MAX_FIXED_TEXT_SCALE, MIN_TOUCH_SIZE, rankColors } from "../../styles/theme.js";
+import { MIN_TOUCH_SIZE, rankColors } from "../../styles/theme.js";
 import AppText from "../common/AppText.js";
 import Touchable from "../common/Touchable.js";
 import Avatar from "./Avatar.js";
@@ -51,7 +51,7 @@ function Statistic({ label, count, ...containerProps }) {
       {...containerProps}
     >
       <AppText variant="heading">{count}</AppText>
-      <AppText maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} variant="caption" color="secondary">
+      <AppText isInFixedArea variant="caption" color="secondary">
         {label}
       </AppText>
     </Container>
